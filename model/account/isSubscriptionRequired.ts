@@ -1,0 +1,6 @@
+import type { Change } from '../sync/change';
+
+/** Returns whether an expired subscription blocks `change`. Marking read stays available. */
+export function isSubscriptionRequired({ type }: Change): boolean {
+  return type !== 'notification';
+}

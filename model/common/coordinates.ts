@@ -1,0 +1,25 @@
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export const EARTH_RADIUS_KM = 6371;
+
+function convertToRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Returns the great-circle distance between `from` and `to`. */
+export function getDistanceKm(from: Coordinates, to: Coordinates): number {
+  const haversine =
+    Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(convertToRadians(from.lat)) *
+      Math.cos(convertToRadians(to.lat)) *
+      Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+/** Rounds to 0.01 degrees, about 1 km, so repeated matching cannot locate a home. */
+export function roundHomeCoordinate(degrees: number): number {
+  return Math.round(degrees * 100) / 100;
+}

@@ -1,0 +1,63 @@
+import type { IncomeCategory } from '../moneyEntry';
+import type { Vocabulary } from './phraseClassifier';
+
+export const INCOME_VOCABULARY: Vocabulary<IncomeCategory> = {
+  show: {
+    decisive: `jam session, irish session, trad session, ticket sales, bar sales, door sales, sold out`,
+    items: `gig, show, concert, performance, guarantee, door, door split, door deal, cover charge,
+      festival, fest, wedding, reception, ceremony, cocktail hour, residency, opener, opening slot,
+      support slot, headline, headliner, headlining, showcase, recital, funeral, memorial service, mitzvah,
+      quinceanera, gala, corporate event, private event, party, church service, sunday service, worship,
+      pit, orchestra, symphony, musical, matinee, cruise, tour, sideman, subbed, subbing, sub, fill in,
+      open mic, happy hour, nye, new years eve, dj set, ticket, house band, banquet, fundraiser`,
+    merchants: `gigsalad, gig salad, the bash, gigmasters, sofar, sofar sounds, eventbrite, live nation,
+      ticketmaster, ticketweb, side door`,
+    hints: `set, played, playing, performed, sang, brunch, bar, pub, club, lounge, tavern, saloon, brewery,
+      brewing, taproom, winery, vineyard, cafe, coffeehouse, restaurant, hotel, casino, theater, theatre, hall,
+      room, church, mass, venue, stage, farmers market, fair, solo, duo, trio, quartet, quintet, band, night,
+      event, booking, rehearsal, acoustic, jazz, birthday, anniversary`,
+  },
+  tips: {
+    decisive: `tip, tipped, tipping, tipper, tipjar, gratuity, busk, busked, busking, pass the hat,
+      passed the hat, passing the hat, hat pass, hat money, love offering, in the hat`,
+    items: `jar, bucket, song request, request money, guitar case, case money, case cash, street performing,
+      donation, ko fi, kofi, buy me a coffee, buymeacoffee, twitch bits, super chat, superchat`,
+    hints: `request, qr, qr code, crowd, audience, fan, slipped me, threw in`,
+  },
+  merch: {
+    decisive: `merch, merchandise`,
+    items: `cd, vinyl, lp, cassette, tape, tee, tshirt, shirt, hoodie, sweatshirt, crewneck, tank top,
+      longsleeve, hat, cap, beanie, koozie, sticker, poster, tote, tote bag, button, pin, patch, mug, keychain,
+      bandana, songbook, zine, download card, download code, album sales, record sales, ep sales, swag`,
+    merchants: `bandcamp, shopify, big cartel, bigcartel, etsy, printful, teespring, atvenu, redbubble,
+      merchbar, bonfire`,
+    hints: `sold, sale, album, record, ep, print, copy, online store, webstore, preorder`,
+  },
+  lessons: {
+    decisive: `lesson, taught, teach, teaching, coaching, coached, tutoring, tutor, tuition, masterclass,
+      master class`,
+    items: `student, pupil, class, workshop, clinic, clinician, camp, instruction, instructor, teacher,
+      adjunct, lecture, sectional, mentoring, audition prep, ear training, theory, course`,
+    merchants: `takelessons, lessonface, school of rock, wyzant, outschool, preply, superprof,
+      my music staff, music academy, music school`,
+    hints: `beginner, kid`,
+  },
+  session: {
+    decisive: `session, overdub, overdubbed`,
+    items: `studio, recording, recorded, tracking, tracked, track, demo, bgv, background vocals,
+      backing vocals, backup vocals, harmony vocals, scratch vocal, topline, jingle, voiceover, voice over,
+      stem, mixing, mixed, mastering, producing, produced, production, film score, soundtrack, laid down,
+      record date, sesh`,
+    merchants: `soundbetter, airgigs, fiverr, musiversal`,
+    hints: `remote, part, single, mix, feature, vocal, arrangement`,
+  },
+  other_income: {
+    decisive: `royalty, grant, fellowship, refund, rebate, reimbursement, reimbursed, residual, sync license,
+      sync fee, sync placement, licensing, sold my, sold old, sold the old, sold used, sold a used, sold spare`,
+    items: `interest, dividend, stipend, award, prize, scholarship, streaming, publishing, mechanical,
+      sponsorship, sponsor, endorsement, ad revenue, cash back, cashback, rental, rented, gift, insurance,
+      affiliate, crowdfunding, sublet`,
+    merchants: `ascap, bmi, sesac, soundexchange, distrokid, tunecore, cd baby, cdbaby, spotify, apple music,
+      youtube, adsense, patreon, kickstarter, songtrust, mlc, reverb, ebay, irs, substack`,
+  },
+};
