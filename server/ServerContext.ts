@@ -1,0 +1,20 @@
+import type { Logger } from 'pino';
+import type { Server as SocketServer } from 'socket.io';
+import type { Configuration } from './configuration';
+import type { Database } from './database/tables';
+import type { RateLimiter } from './http/rateLimiter';
+
+/** What an entry point hands to the server. */
+export interface ServerDependencies {
+  logger: Logger;
+  /** Returns epoch milliseconds. */
+  getNow(): number;
+}
+
+/** What routes, socket handlers and timer jobs work with. */
+export interface ServerContext extends ServerDependencies {
+  configuration: Configuration;
+  database: Database;
+  sockets: SocketServer;
+  rateLimiter: RateLimiter;
+}

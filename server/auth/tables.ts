@@ -1,0 +1,10 @@
+export interface AuthTables {
+  accounts: {
+    id: string;
+    email: string;
+    passwordHash: string;
+    isEmailVerified: boolean;
+    createdAt: string;
+  };
+  sessions: { tokenHash: string; userId: string; expiresAt: string };
+}

@@ -1,0 +1,31 @@
+import type { User } from '../../model/account/user';
+import { isDeepEqual } from '../../model/common/comparison';
+import { MutationError } from '../../model/sync/MutationError';
+import { loadReferringRecords } from '../sync/loadReferringRecords';
+import { assertAllowed, type RecordHandler } from '../sync/RecordHandler';
+
+export const userHandler: RecordHandler<User> = {
+  async authorizeUpsert({ transaction, previous, next }) {
+    assertAllowed(previous, 'The recordId of a user must be your own userId.');
+    const isRenamed = next.name !== previous.name;
+    if (isRenamed) {
+      await loadReferringRecords(transaction, 'show', 'ownerId', next.id);
+    }
+    if (isRenamed || !isDeepEqual(next.payHandles, previous.payHandles)) {
+      await loadReferringRecords(
+        transaction,
+        'lineupMember',
+        'userId',
+        next.id,
+      );
+    }
+    return next;
+  },
+
+  async authorizeDelete() {
+    throw new MutationError(
+      'forbidden',
+      'A profile is deleted only with its account.',
+    );
+  },
+};

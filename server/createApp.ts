@@ -1,0 +1,34 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { sql } from 'kysely';
+import { createAreaRouter } from './areas/areaRouter';
+import { createAuthRouter } from './auth/authRouter';
+import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
+import { createRequestLogger } from './http/requestLogger';
+import type { ServerContext } from './ServerContext';
+import { createSyncRouter } from './sync/syncRouter';
+
+export function createApp(context: ServerContext): Express {
+  const app = express();
+  app.set('trust proxy', context.configuration.trustedProxyCount);
+  app.set('etag', false);
+  app.use(helmet(), createRequestLogger(context.logger));
+  app.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+
+  app.get('/health', async (_request, response) => {
+    await sql`SELECT 1`.execute(context.database);
+    response.json({ status: 'ok' });
+  });
+
+  // The sync router parses its own, larger bodies.
+  app.use('/sync', createSyncRouter(context));
+  app.use(express.json({ limit: '100kb' }));
+  app.use('/auth', createAuthRouter(context));
+  app.use('/areas', createAreaRouter(context));
+
+  app.use(rejectUnknownRoute, createErrorHandler(context.logger));
+  return app;
+}

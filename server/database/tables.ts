@@ -1,0 +1,10 @@
+import type { Kysely } from 'kysely';
+import type { AuthTables } from '../auth/tables';
+import type { SubscriptionTables } from '../subscription/tables';
+import type { SyncTables } from '../sync/tables';
+
+/** Names are camelCase here and snake_case in SQL. A `timestamptz` is an ISO 8601 string. */
+export type Tables = AuthTables & SubscriptionTables & SyncTables;
+
+/** The connection pool, or a transaction on it. */
+export type Database = Kysely<Tables>;

@@ -1,0 +1,25 @@
+import { readConfiguration } from './configuration';
+import { createLogger } from './logger';
+import { startServer } from './startServer';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+async function runServer(): Promise<void> {
+  const configuration = readConfiguration(process.env);
+  const logger = createLogger(configuration.logLevel);
+  const server = await startServer(configuration, { logger, getNow: Date.now });
+  logger.info({ url: server.url }, 'Server listening');
+
+  const handleSignal = async (signal: string): Promise<void> => {
+    logger.info({ signal }, 'Server stopping');
+    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+    await server.stop();
+  };
+  process.once('SIGINT', handleSignal);
+  process.once('SIGTERM', handleSignal);
+}
+
+runServer().catch((error: unknown) => {
+  createLogger('fatal').fatal({ error }, 'Server failed to start');
+  process.exit(1);
+});

@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Configuration } from './configuration';
+import { createApp } from './createApp';
+import { createDatabase, createPool } from './database/connection';
+import { migrateDatabase } from './database/migrateDatabase';
+import { createRateLimiter } from './http/rateLimiter';
+import { acceptConnections, createSocketServer } from './realtime/socketServer';
+import type { ServerContext, ServerDependencies } from './ServerContext';
+import { startTimer } from './timer/timerJobs';
+
+export interface RunningServer {
+  url: string;
+  context: ServerContext;
+  /** Finishes the requests and the timer job in progress, then releases every resource. */
+  stop(): Promise<void>;
+}
+
+/** Migrates the database, then serves HTTP and Socket.IO and runs the timer jobs. */
+export async function startServer(
+  configuration: Configuration,
+  dependencies: ServerDependencies,
+): Promise<RunningServer> {
+  const pool = createPool(configuration.databaseUrl, dependencies.logger);
+  const database = createDatabase(pool);
+  await migrateDatabase(database);
+
+  const context: ServerContext = {
+    ...dependencies,
+    configuration,
+    database,
+    sockets: createSocketServer(pool, dependencies.logger),
+    rateLimiter: createRateLimiter(pool),
+  };
+  const httpServer = createServer(createApp(context));
+  context.sockets.attach(httpServer);
+  acceptConnections(context);
+  await once(
+    httpServer.listen(configuration.port, configuration.host),
+    'listening',
+  );
+  const stopTimer = startTimer(context);
+
+  const { port } = httpServer.address() as AddressInfo;
+  return {
+    url: `http://${configuration.host}:${port}`,
+    context,
+    async stop() {
+      await stopTimer();
+      // Closing Socket.IO also closes the HTTP server that it is attached to.
+      await context.sockets.close();
+      await database.destroy();
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { sql } from 'kysely';
+import { settleShow } from '../../model/settlement/settleShow';
+import { isDeadlock, isUniqueViolation } from '../database/errorCodes';
+import { getUserRoom } from '../realtime/rooms';
+import type { ServerContext } from '../ServerContext';
+import { listPublications } from './listPublications';
+import { RecordTransaction } from './RecordTransaction';
+import { writeSyncRecords } from './writeSyncRecords';
+
+const MAX_ATTEMPT_COUNT = 5;
+
+type Work<Result> = (transaction: RecordTransaction) => Promise<Result>;
+
+interface Commit<Result> {
+  result: Result;
+  transaction: RecordTransaction;
+  recipientIds: string[];
+}
+
+function commitWork<Result>(
+  context: ServerContext,
+  actorId: string | null,
+  work: Work<Result>,
+): Promise<Commit<Result>> {
+  return context.database.transaction().execute(async database => {
+    if (actorId !== null) {
+      await sql`SELECT pg_advisory_xact_lock(hashtextextended(${actorId}, 0))`.execute(
+        database,
+      );
+    }
+    const transaction = new RecordTransaction(
+      database,
+      actorId,
+      context.getNow(),
+    );
+    const result = await work(transaction);
+    for (const { showId } of transaction.listShowChanges()) {
+      settleShow(transaction.records, showId, transaction.now);
+    }
+    await transaction.writeEdits();
+    const recipientIds = await writeSyncRecords(
+      database,
+      listPublications(transaction),
+    );
+    return { result, transaction, recipientIds };
+  });
+}
+
+async function commitWithRetries<Result>(
+  context: ServerContext,
+  actorId: string | null,
+  work: Work<Result>,
+): Promise<Commit<Result>> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await commitWork(context, actorId, work);
+    } catch (error) {
+      // After a unique violation, the next attempt reads the row that the other transaction created.
+      const isRetryable = isDeadlock(error) || isUniqueViolation(error);
+      if (!isRetryable || attempt === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
+    }
+  }
+}
+
+/**
+ * Runs `work`, settles the shows that it locked, stores and publishes its edits, and then tells
+ * the recipients' devices. One user's transactions run one at a time. `work` runs again after
+ * a deadlock, so it must have no effect outside the transaction, and must query only through
+ * `transaction.database`.
+ */
+export async function runTransaction<Result>(
+  context: ServerContext,
+  actorId: string | null,
+  work: Work<Result>,
+): Promise<Result> {
+  const { result, recipientIds } = await commitWithRetries(
+    context,
+    actorId,
+    work,
+  );
+  // Socket.IO treats an empty list of rooms as every socket.
+  if (recipientIds.length > 0) {
+    context.sockets.to(recipientIds.map(getUserRoom)).emit('sync:changed');
+  }
+  return result;
+}
