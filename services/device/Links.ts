@@ -1,0 +1,4 @@
+export interface Links {
+  /** Opens `url` in the app that handles it. Rejects if there is none. */
+  openUrl(url: string): Promise<void>;
+}

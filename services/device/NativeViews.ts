@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` for a date, and `HH:MM` for a time. */
+  value: string;
+  onChange(value: string): void;
+  colorScheme: 'dark' | 'light';
+}
+
+export interface SkeletonListProps {
+  rowCount: number;
+  baseColor: string;
+  highlightColor: string;
+}
+
+/** Views that only a phone can draw. */
+export interface NativeViews {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  SkeletonList: ComponentType<SkeletonListProps>;
+}

@@ -1,0 +1,112 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AuthResponse, Credentials } from '../model/account/credentials';
+import { getUserMessage } from '../model/common/UserFacingError';
+import { createApiClient } from '../services/api/ApiClient';
+import {
+  requestLogin,
+  requestLogout,
+  requestSignup,
+} from '../services/api/authApi';
+import { createTaskQueue } from '../services/createTaskQueue';
+import type { Services } from '../services/Services';
+import { openAccount, type Account } from './account';
+
+const SESSION_SECRET_NAME = 'session';
+
+export type Session =
+  | { status: 'loading' }
+  | { status: 'failed'; message: string }
+  | { status: 'signedOut'; reason: 'none' | 'revoked' }
+  | { status: 'signedIn'; account: Account };
+
+export interface SessionState {
+  session: Session;
+  /** Opens the account whose token is in the keychain. It needs no connection. */
+  restoreSession(): Promise<void>;
+  signUp(credentials: Credentials): Promise<void>;
+  signIn(credentials: Credentials): Promise<void>;
+  /** Removes the account's synced data from the device, and keeps its unsent changes. */
+  signOut(): Promise<void>;
+  /** Stops the account's activity when the app unmounts, and stays signed in. */
+  suspendSession(): Promise<void>;
+}
+
+export function createSessionStore(services: Services): StoreApi<SessionState> {
+  const { keychain } = services;
+  const anonymousApi = createApiClient(services.httpClient);
+  const enqueueTask = createTaskQueue();
+
+  return createStore<SessionState>((setState, getState) => {
+    const getAccount = (): Account | undefined => {
+      const { session } = getState();
+      return session.status === 'signedIn' ? session.account : undefined;
+    };
+
+    // The synced data stays: after a database restore it may be the only copy of recent records.
+    const handleRevocation = async (account: Account): Promise<void> => {
+      if (getAccount() === account) {
+        setState({ session: { status: 'signedOut', reason: 'revoked' } });
+        await account.close();
+        await keychain.deleteSecret(SESSION_SECRET_NAME);
+      }
+    };
+
+    const startSession = async (auth: AuthResponse): Promise<void> => {
+      const account: Account = await openAccount(services, auth, () => {
+        enqueueTask(() => handleRevocation(account));
+      });
+      setState({ session: { status: 'signedIn', account } });
+    };
+
+    const storeAndStartSession = (auth: AuthResponse): Promise<void> =>
+      enqueueTask(async () => {
+        await getAccount()?.close();
+        await keychain.writeSecret(SESSION_SECRET_NAME, JSON.stringify(auth));
+        await startSession(auth);
+      });
+
+    const restoreSession = async (): Promise<void> => {
+      try {
+        const storedAuth = await keychain.readSecret(SESSION_SECRET_NAME);
+        if (storedAuth === null) {
+          setState({ session: { status: 'signedOut', reason: 'none' } });
+        } else {
+          await startSession(JSON.parse(storedAuth));
+        }
+      } catch (error) {
+        setState({
+          session: { status: 'failed', message: getUserMessage(error) },
+        });
+      }
+    };
+
+    const signOut = async (): Promise<void> => {
+      const account = getAccount();
+      if (account) {
+        await keychain.deleteSecret(SESSION_SECRET_NAME);
+        // With no connection the token is only forgotten, and expires on the server.
+        await requestLogout(account.api).catch(() => undefined);
+        setState({ session: { status: 'signedOut', reason: 'none' } });
+        await account.close();
+        await account.clearSyncedData();
+      }
+    };
+
+    const suspendSession = async (): Promise<void> => {
+      const account = getAccount();
+      setState({ session: { status: 'loading' } });
+      await account?.close();
+    };
+
+    return {
+      session: { status: 'loading' },
+      restoreSession: () => enqueueTask(restoreSession),
+      signUp: async credentials =>
+        storeAndStartSession(await requestSignup(anonymousApi, credentials)),
+      signIn: async credentials =>
+        storeAndStartSession(await requestLogin(anonymousApi, credentials)),
+      signOut: () => enqueueTask(signOut),
+      suspendSession: () => enqueueTask(suspendSession),
+    };
+  });
+}
