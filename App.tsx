@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ThemeProvider } from 'styled-components/native';
+import { AppProvider, useAppearance } from './contexts/AppContext';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Services } from './services/Services';
+import { THEMES } from './theme/themes';
+
+function ThemedApp(): ReactElement {
+  const { colorScheme } = useAppearance();
+  return (
+    <ThemeProvider theme={THEMES[colorScheme]}>
+      <StatusBar
+        barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <RootNavigator />
+    </ThemeProvider>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <AppProvider services={services}>
+          <ThemedApp />
+        </AppProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

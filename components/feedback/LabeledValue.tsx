@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { SPACING } from '../../theme/metrics';
+import type { ColorName } from '../../theme/themes';
+import { Caption, Figure, RowTitle } from '../text';
+
+const MAX_LARGE_ROW_CHARACTER_COUNT = 26;
+
+const Pair = styled.View`
+  max-width: 100%;
+`;
+
+const WrappingRow = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  justify-content: space-around;
+  gap: ${SPACING.small}px;
+`;
+
+export interface LabeledValueProps {
+  label: string;
+  value: string;
+  color?: ColorName;
+  size?: 'large' | 'medium';
+  align?: 'left' | 'center';
+}
+
+/** A dim label over a bright value. */
+export function LabeledValue({
+  label,
+  value,
+  color,
+  size = 'medium',
+  align,
+}: LabeledValueProps): ReactElement {
+  const ValueText = size === 'large' ? Figure : RowTitle;
+  return (
+    <Pair accessible aria-label={`${label}: ${value}`}>
+      <Caption $align={align}>{label}</Caption>
+      <ValueText $align={align} $color={color}>
+        {value}
+      </ValueText>
+    </Pair>
+  );
+}
+
+/** Headline figures side by side. Long ones use smaller type, and wrap rather than clip. */
+export function FigureRow({
+  figures,
+}: {
+  figures: LabeledValueProps[];
+}): ReactElement {
+  const characterCount = figures.reduce(
+    (count, { value }) => count + value.length,
+    0,
+  );
+  const size =
+    characterCount > MAX_LARGE_ROW_CHARACTER_COUNT ? 'medium' : 'large';
+  return (
+    <WrappingRow>
+      {figures.map(figure => (
+        <LabeledValue
+          key={figure.label}
+          {...figure}
+          size={size}
+          align="center"
+        />
+      ))}
+    </WrappingRow>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+import { Fill, Row } from '../layout/containers';
+import { FieldFrame } from './FieldFrame';
+import { OutlinedIconButton } from './IconButton';
+import { TextBox } from './TextBox';
+import type { TextFieldProps } from './TextField';
+
+export function PasswordField({
+  hint,
+  ...props
+}: TextFieldProps): ReactElement {
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <FieldFrame label={props.label} hint={hint} error={props.error}>
+      <Row>
+        <Fill>
+          <TextBox
+            {...props}
+            secureTextEntry={!isVisible}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Fill>
+        <OutlinedIconButton
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          label={`${isVisible ? 'Hide' : 'Show'} ${props.label.toLowerCase()}`}
+          variant="muted"
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      </Row>
+    </FieldFrame>
+  );
+}

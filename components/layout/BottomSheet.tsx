@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { SPACING } from '../../theme/metrics';
+import { Figure } from '../text';
+import { PaddedStack } from './containers';
+
+const Overlay = styled.KeyboardAvoidingView`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;
+
+const Backdrop = styled.Pressable`
+  flex: 1;
+`;
+
+const Sheet = styled(PaddedStack)<{ $bottomInset: number }>`
+  background-color: ${({ theme }) => theme.colors.background};
+  border-top-width: 2px;
+  border-top-color: ${({ theme }) => theme.colors.accent};
+  padding-bottom: ${({ $bottomInset }) => $bottomInset + SPACING.medium}px;
+`;
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A short panel over the bottom of the screen. Render it only while it is open. */
+export function BottomSheet({ title, onClose, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      onRequestClose={onClose}
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <Overlay behavior="padding">
+        <Backdrop
+          role="button"
+          aria-label={`Close ${title}`}
+          onPress={onClose}
+        />
+        <Sheet $bottomInset={insets.bottom}>
+          <Figure role="heading" $align="center">
+            {title}
+          </Figure>
+          {children}
+        </Sheet>
+      </Overlay>
+    </Modal>
+  );
+}

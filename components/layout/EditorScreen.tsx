@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { IconButton } from '../inputs/IconButton';
+import { Caption } from '../text';
+import { PaddedStack, ScrollContent } from './containers';
+import { HeaderPanel } from './HeaderPanel';
+import { Screen } from './Screen';
+
+interface Props {
+  title: string;
+  /** Adds a notice above `footer`, because the invalid field may be scrolled out of view. */
+  hasErrors: boolean;
+  /** Adds a Delete button to the header. */
+  onDelete?(): unknown;
+  /** An ActionBar, with any warning that must be read before saving. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a form that creates or edits a record. */
+export function EditorScreen({
+  title,
+  hasErrors,
+  onDelete,
+  footer,
+  children,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <HeaderPanel
+        title={title}
+        left={
+          <IconButton
+            icon="close"
+            label="Close"
+            onPress={() => navigation.goBack()}
+          />
+        }
+        right={
+          onDelete && (
+            <IconButton
+              icon="trash-can-outline"
+              label="Delete"
+              color="danger"
+              onPress={onDelete}
+            />
+          )
+        }
+      />
+      <ScrollContent>
+        <PaddedStack>{children}</PaddedStack>
+      </ScrollContent>
+      {hasErrors && (
+        <Caption role="alert" $color="danger" $align="center">
+          Check the fields marked in red.
+        </Caption>
+      )}
+      {footer}
+    </Screen>
+  );
+}

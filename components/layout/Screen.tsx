@@ -1,0 +1,32 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+
+const KeyboardArea = styled.KeyboardAvoidingView`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
+
+const Content = styled.View<{ $bottomInset: number }>`
+  flex: 1;
+  padding-bottom: ${({ $bottomInset }) => $bottomInset}px;
+`;
+
+export function useIsTabScreen(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
+/** The root of every screen. It keeps its content above the keyboard and the home bar. */
+export function Screen({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isTabScreen = useIsTabScreen();
+  // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
+  return (
+    <KeyboardArea behavior="padding">
+      <Content $bottomInset={isTabScreen ? 0 : insets.bottom}>
+        {children}
+      </Content>
+    </KeyboardArea>
+  );
+}

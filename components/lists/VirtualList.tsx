@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { SectionHeader } from '../layout/SectionHeader';
+
+interface Props<Item> {
+  items: readonly Item[];
+  renderItem(item: Item, index: number): ReactElement;
+  /** Adds a section header above each item whose title differs from that of the previous item. */
+  getSectionTitle?(item: Item): string;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Displayed when `items` is empty. */
+  empty?: ReactNode;
+}
+
+/** The scrolling body of a list screen. It renders only the rows near the viewport. */
+export function VirtualList<Item extends { id: string }>({
+  items,
+  renderItem,
+  getSectionTitle,
+  header,
+  footer,
+  empty,
+}: Props<Item>): ReactElement {
+  const renderRow = ({
+    item,
+    index,
+  }: {
+    item: Item;
+    index: number;
+  }): ReactElement => {
+    const sectionTitle = getSectionTitle?.(item);
+    const startsSection =
+      index === 0 || sectionTitle !== getSectionTitle?.(items[index - 1]);
+    return (
+      <>
+        {sectionTitle && startsSection ? (
+          <SectionHeader title={sectionTitle} />
+        ) : null}
+        {renderItem(item, index)}
+      </>
+    );
+  };
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={renderRow}
+      ListHeaderComponent={<>{header}</>}
+      ListFooterComponent={
+        <>
+          {items.length === 0 && empty}
+          {footer}
+        </>
+      }
+      keyboardShouldPersistTaps="handled"
+      windowSize={5}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { memo, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import styled from 'styled-components/native';
+import { useAccount, useTable } from '../../contexts/AccountContext';
+import { useServices } from '../../contexts/AppContext';
+import { formatIsoDate } from '../../formatters/dates';
+import { formatCentsCompact } from '../../formatters/money';
+import { formatSetTimes, SHOW_STATUS_LABELS } from '../../formatters/shows';
+import { formatCount, joinDetails } from '../../formatters/text';
+import type { LineupMember } from '../../model/lineup/lineupMember';
+import { getShowName, type Show } from '../../model/shows/show';
+import { ListRow } from '../lists/ListRow';
+import { Figure, Label } from '../text';
+
+const DateColumn = styled.View`
+  min-width: 40px;
+  align-items: center;
+`;
+
+/** Returns what is unsettled about a show for `userId`, or null. */
+function describeOpenState(
+  show: Show,
+  members: readonly LineupMember[],
+  userId: string,
+): string | null {
+  if (show.status === 'draft' || show.status === 'cancelled') {
+    return SHOW_STATUS_LABELS[show.status];
+  }
+  const invitedMembers = members.filter(member => member.status === 'invited');
+  if (show.ownerId !== userId) {
+    return invitedMembers.some(member => member.userId === userId)
+      ? 'Needs your answer'
+      : null;
+  }
+  return show.status === 'booked' && invitedMembers.length > 0
+    ? `Waiting on ${formatCount(invitedMembers.length, 'player')}`
+    : null;
+}
+
+/** A show in a list, with the owner's fee or the member's own pay. It opens Show Detail. */
+export const ShowRow = memo(function ShowRowContent({
+  show,
+}: {
+  show: Show;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { userId } = useAccount();
+  const { clock } = useServices();
+  const members = useTable('lineupMember').listByShow(show.id);
+
+  const isOwner = show.ownerId === userId;
+  const payCents = isOwner
+    ? show.feeCents
+    : members.find(member => member.userId === userId)?.agreedPayCents;
+  const openState = describeOpenState(show, members, userId);
+
+  return (
+    <ListRow
+      leading={
+        <DateColumn>
+          <Label>{formatIsoDate(show.date, 'MMM')}</Label>
+          <Figure>{formatIsoDate(show.date, 'd')}</Figure>
+        </DateColumn>
+      }
+      title={getShowName(show)}
+      subtitle={joinDetails(
+        `${formatIsoDate(show.date, 'EEE')} ${formatSetTimes(show, clock.getTimeZone())}`,
+        !isOwner && show.ownerName && `${show.ownerName}’s show`,
+      )}
+      warning={openState ?? undefined}
+      accessibilityHint={formatIsoDate(show.date, 'MMMM d')}
+      value={
+        payCents && show.status !== 'cancelled'
+          ? formatCentsCompact(payCents)
+          : undefined
+      }
+      onPress={() => navigation.navigate('ShowDetail', { showId: show.id })}
+    />
+  );
+});

@@ -1,0 +1,32 @@
+import { useCallback } from 'react';
+import { UserFacingError } from '../model/common/UserFacingError';
+import type { Change } from '../model/sync/change';
+import { useAccount } from './AccountContext';
+import { useServices } from './AppContext';
+
+const STORAGE_FAILURE_MESSAGE =
+  'Your phone couldn’t store this change. Free up some space and try again.';
+
+export type SaveChanges = (changes: readonly Change[]) => Promise<boolean>;
+
+/** Returns the function through which screens save. It tells the user of a failure, and resolves to false. */
+export function useSaveChanges(): SaveChanges {
+  const account = useAccount();
+  const { dialogs } = useServices();
+  return useCallback(
+    async changes => {
+      try {
+        await account.saveChanges(changes);
+        return true;
+      } catch (error) {
+        const message =
+          error instanceof UserFacingError
+            ? error.message
+            : STORAGE_FAILURE_MESSAGE;
+        dialogs.showAlert({ title: 'Couldn’t save', message });
+        return false;
+      }
+    },
+    [account, dialogs],
+  );
+}

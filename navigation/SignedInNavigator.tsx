@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import {
+  useAccount,
+  useRecord,
+  useRecordState,
+} from '../contexts/AccountContext';
+import { FirstDownloadScreen } from '../screens/account/FirstDownloadScreen';
+import { ProfileScreen } from '../screens/account/profile/ProfileScreen';
+import { ProfileSetupScreen } from '../screens/account/profile/ProfileSetupScreen';
+import { RejectedChangesScreen } from '../screens/home/RejectedChangesScreen';
+import { SettingsScreen } from '../screens/account/SettingsScreen';
+import { ContactEditScreen } from '../screens/directory/ContactEditScreen';
+import { DirectoryScreen } from '../screens/directory/DirectoryScreen';
+import { VenueEditScreen } from '../screens/directory/VenueEditScreen';
+import { EntryEditScreen } from '../screens/money/edit/EntryEditScreen';
+import { ShowDetailScreen } from '../screens/shows/detail/ShowDetailScreen';
+import { ShowEditScreen } from '../screens/shows/edit/ShowEditScreen';
+import { ShowsScreen } from '../screens/shows/ShowsScreen';
+import { Stack, STACK_OPTIONS } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator(): ReactElement {
+  const user = useRecord('user', useAccount().userId);
+  const hasDownloaded = useRecordState(state => state.hasDownloaded);
+
+  if (!hasDownloaded || !user?.name) {
+    return (
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {hasDownloaded ? (
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        ) : (
+          <Stack.Screen name="FirstDownload" component={FirstDownloadScreen} />
+        )}
+      </Stack.Navigator>
+    );
+  }
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
+      <Stack.Screen name="Shows" component={ShowsScreen} />
+      <Stack.Screen name="ShowDetail" component={ShowDetailScreen} />
+      <Stack.Screen name="ShowEdit" component={ShowEditScreen} />
+      <Stack.Screen name="Directory" component={DirectoryScreen} />
+      <Stack.Screen name="VenueEdit" component={VenueEditScreen} />
+      <Stack.Screen name="ContactEdit" component={ContactEditScreen} />
+      <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { WelcomeScreen } from '../screens/account/WelcomeScreen';
+import { Stack, STACK_OPTIONS } from './Stack';
+
+export function SignedOutNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}

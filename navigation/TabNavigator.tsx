@@ -1,0 +1,80 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { Icon, type IconName } from '../components/Icon';
+import { MoreScreen } from '../screens/home/MoreScreen';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { ChatsScreen } from '../screens/chats/ChatsScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MoneyScreen } from '../screens/money/list/MoneyScreen';
+import { FONT_SIZES } from '../theme/metrics';
+import type { TabRoutes } from './routes';
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function buildTabOptions(
+  label: keyof TabRoutes,
+  icon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: `${label} tab`,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} color={focused ? 'accent' : 'textSecondary'} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const screenOptions: BottomTabNavigationOptions = {
+    headerShown: false,
+    freezeOnBlur: true,
+    tabBarLabelPosition: 'below-icon',
+    tabBarAllowFontScaling: false,
+    tabBarActiveTintColor: colors.accent,
+    tabBarInactiveTintColor: colors.textSecondary,
+    tabBarLabelStyle: { fontSize: FONT_SIZES.tab },
+    tabBarStyle: {
+      height: TAB_BAR_HEIGHT + insets.bottom,
+      borderTopWidth: 0,
+      elevation: 0,
+    },
+  };
+
+  return (
+    <Tabs.Navigator screenOptions={screenOptions}>
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={buildTabOptions('Home', 'home-outline')}
+      />
+      <Tabs.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={buildTabOptions('Calendar', 'calendar-month-outline')}
+      />
+      <Tabs.Screen
+        name="Money"
+        component={MoneyScreen}
+        options={buildTabOptions('Money', 'cash-multiple')}
+      />
+      <Tabs.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={buildTabOptions('Chats', 'chat-outline')}
+      />
+      <Tabs.Screen
+        name="More"
+        component={MoreScreen}
+        options={buildTabOptions('More', 'dots-horizontal')}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { MoneyEntryFields } from '../model/money/moneyEntry';
+import type { ShowFields } from '../model/shows/show';
+
+export type TabRoutes = {
+  Home: undefined;
+  Calendar: undefined;
+  Money: undefined;
+  Chats: undefined;
+  More: undefined;
+};
+
+/** Every stack screen and its parameters. An editor without a record id creates a record. */
+export type StackRoutes = {
+  Welcome: undefined;
+  SignIn: { mode: 'signIn' | 'signUp' };
+  FirstDownload: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Settings: undefined;
+  Profile: undefined;
+  RejectedChanges: undefined;
+
+  Shows: undefined;
+  ShowDetail: { showId: string };
+  ShowEdit: { showId?: string; initialFields?: Partial<ShowFields> };
+
+  Directory: undefined;
+  VenueEdit: { venueId?: string };
+  ContactEdit: { contactId?: string };
+
+  EntryEdit: { entryId?: string; initialFields?: Partial<MoneyEntryFields> };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { buildOptions, OptionField } from '../../components/inputs/OptionGrid';
+import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { HeaderPanel } from '../../components/layout/HeaderPanel';
+import { Screen } from '../../components/layout/Screen';
+import { LinkRow, ListRow } from '../../components/lists/ListRow';
+import { useAccount, useRecord } from '../../contexts/AccountContext';
+import { useAppearance } from '../../contexts/AppContext';
+import { useAsyncAction } from '../../contexts/useAsyncAction';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSignOutConfirmation } from './useSignOutConfirmation';
+
+const THEME_OPTIONS = buildOptions(['dark', 'light'], {
+  dark: 'Dark',
+  light: 'Light',
+});
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const { userId } = useAccount();
+  const user = useRecord('user', userId);
+  const account = useRecord('account', userId);
+  const { colorScheme, saveColorScheme } = useAppearance();
+  const { runAction, errorMessage } = useAsyncAction();
+  const confirmSignOut = useSignOutConfirmation();
+
+  return (
+    <Screen>
+      <HeaderPanel title="Settings" />
+      <ScrollContent>
+        <PaddedStack>
+          <OptionField
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={colorScheme}
+            onChange={value => runAction(() => saveColorScheme(value))}
+            error={errorMessage ?? undefined}
+          />
+        </PaddedStack>
+        <LinkRow
+          icon="account-outline"
+          title="Profile"
+          subtitle={user?.name}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <ListRow
+          icon="logout"
+          title="Sign out"
+          subtitle={account?.email}
+          onPress={confirmSignOut}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/inputs/Button';
+import { ActionBar } from '../../../components/layout/ActionBar';
+import { EditorScreen } from '../../../components/layout/EditorScreen';
+import { ProfileFields } from './ProfileFields';
+import { useProfileEditor } from './useProfileEditor';
+
+export function ProfileScreen(): ReactElement {
+  const editor = useProfileEditor();
+  return (
+    <EditorScreen
+      title="Profile"
+      hasErrors={editor.hasErrors}
+      footer={
+        <ActionBar>
+          <Button
+            label="Save"
+            variant="primary"
+            onPress={editor.saveAndLeave}
+          />
+        </ActionBar>
+      }
+    >
+      <ProfileFields editor={editor} />
+    </EditorScreen>
+  );
+}

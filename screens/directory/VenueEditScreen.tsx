@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { DuplicateSuggestions } from '../../components/feedback/DuplicateSuggestions';
+import { DirectoryField } from '../../components/inputs/DirectoryField';
+import {
+  MultilineTextField,
+  TextField,
+} from '../../components/inputs/TextField';
+import { RecordEditorScreen } from '../../components/layout/RecordEditorScreen';
+import { useRecord, useTable } from '../../contexts/AccountContext';
+import { useRecordEditor } from '../../contexts/editing/useRecordEditor';
+import type { VenueFields } from '../../model/directory/venue';
+import type { ScreenProps } from '../../navigation/routes';
+import { ContactActions } from './ContactActions';
+
+const EMPTY_VENUE: VenueFields = {
+  name: '',
+  address: '',
+  lat: null,
+  lng: null,
+  contactId: null,
+  notes: '',
+  roundTripMiles: null,
+};
+
+export function VenueEditScreen({
+  navigation,
+  route,
+}: ScreenProps<'VenueEdit'>): ReactElement {
+  const editor = useRecordEditor({
+    type: 'venue',
+    recordId: route.params.venueId,
+    defaults: EMPTY_VENUE,
+  });
+  const venues = useTable('venue').listAll();
+  const contact = useRecord('contact', editor.values.contactId);
+
+  return (
+    <RecordEditorScreen
+      editor={editor}
+      recordName="Venue"
+      deletionMessage="Past shows and money keep its name."
+    >
+      <TextField
+        label="Name"
+        autoCapitalize="words"
+        {...editor.bindField('name')}
+      />
+      {!editor.record && (
+        <DuplicateSuggestions
+          name={editor.values.name}
+          items={venues}
+          getName={venue => venue.name}
+          onSelect={({ id }) =>
+            editor.leaveScreen(() =>
+              navigation.replace('VenueEdit', { venueId: id }),
+            )
+          }
+        />
+      )}
+      <TextField
+        label="Address"
+        autoCapitalize="words"
+        {...editor.bindField('address')}
+      />
+      <DirectoryField
+        type="contact"
+        label="Contact"
+        {...editor.bindField('contactId')}
+      />
+      {contact && <ContactActions contact={contact} />}
+      <MultilineTextField
+        label="Notes"
+        placeholder="Parking, load-in, house PA"
+        {...editor.bindField('notes')}
+      />
+    </RecordEditorScreen>
+  );
+}

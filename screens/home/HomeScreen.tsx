@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
+import { Button } from '../../components/inputs/Button';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { ScrollContent } from '../../components/layout/containers';
+import { HeaderPanel } from '../../components/layout/HeaderPanel';
+import { Screen } from '../../components/layout/Screen';
+import { NextShows } from './NextShows';
+
+export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <HeaderPanel title="Gigtill" left={null} />
+      <ScrollContent>
+        <NextShows />
+      </ScrollContent>
+      <SyncStatusIndicator />
+      <ActionBar>
+        <Button
+          label="Add Show"
+          icon="calendar-plus"
+          variant="primary"
+          onPress={() => navigation.navigate('ShowEdit', {})}
+        />
+        <Button
+          label="Add Money"
+          icon="cash-plus"
+          onPress={() => navigation.navigate('EntryEdit', {})}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { MissingRecordScreen } from '../../../components/feedback/MissingRecordScreen';
+import { IconButton } from '../../../components/inputs/IconButton';
+import { ScrollContent } from '../../../components/layout/containers';
+import { HeaderPanel } from '../../../components/layout/HeaderPanel';
+import { Screen } from '../../../components/layout/Screen';
+import { ShowSchedule } from '../../../components/shows/ShowSchedule';
+import { useAccount, useRecord } from '../../../contexts/AccountContext';
+import { getShowName } from '../../../model/shows/show';
+import type { ScreenProps } from '../../../navigation/routes';
+import { ShowFacts } from './ShowFacts';
+import { ShowFigures } from './ShowFigures';
+import { ShowMoneySection } from './ShowMoneySection';
+import { ShowOwnerActions } from './ShowOwnerActions';
+
+export function ShowDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ShowDetail'>): ReactElement {
+  const { showId } = route.params;
+  const { userId } = useAccount();
+  const show = useRecord('show', showId);
+  if (!show) {
+    return <MissingRecordScreen title="Show" />;
+  }
+  const isOwner = show.ownerId === userId;
+
+  return (
+    <Screen>
+      <HeaderPanel
+        title={getShowName(show)}
+        right={
+          isOwner && (
+            <IconButton
+              icon="pencil-outline"
+              label="Edit show"
+              onPress={() => navigation.navigate('ShowEdit', { showId })}
+            />
+          )
+        }
+      >
+        <ShowSchedule show={show} />
+        <ShowFigures show={show} />
+      </HeaderPanel>
+      <ScrollContent>
+        <ShowFacts show={show} />
+        <ShowMoneySection show={show} />
+        {isOwner && <ShowOwnerActions show={show} />}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/inputs/Button';
+import { Columns } from '../../../components/layout/Columns';
+import { PaddedStack } from '../../../components/layout/containers';
+import { useServices } from '../../../contexts/AppContext';
+import { useToday } from '../../../contexts/useNow';
+import { useSaveChanges } from '../../../contexts/useSaveChanges';
+import type { Show } from '../../../model/shows/show';
+import { buildDelete, buildUpsert } from '../../../model/sync/change';
+
+export function ShowOwnerActions({ show }: { show: Show }): ReactElement {
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  const saveChanges = useSaveChanges();
+  const isBooked = show.status === 'booked';
+  const isShowDay = show.date <= useToday();
+
+  const completeShow = (): Promise<boolean> =>
+    saveChanges([buildUpsert('show', show.id, { status: 'completed' })]);
+
+  const cancelShow = async (): Promise<void> => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Cancel this show?',
+      message:
+        'It stays in your list as cancelled, and anyone in the lineup is told.',
+      confirmLabel: 'Cancel show',
+      cancelLabel: 'Keep',
+      confirmStyle: 'destructive',
+    });
+    if (isConfirmed) {
+      await saveChanges([
+        buildUpsert('show', show.id, { status: 'cancelled' }),
+      ]);
+    }
+  };
+
+  const deleteShow = async (): Promise<void> => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Delete this show?',
+      message:
+        'Its lineup, itinerary, setlist, invoice and anything still owed go with it. Money that was already received or paid stays in everyone’s books.',
+      confirmLabel: 'Delete',
+      cancelLabel: 'Keep',
+      confirmStyle: 'destructive',
+    });
+    if (isConfirmed && (await saveChanges([buildDelete('show', show.id)]))) {
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <PaddedStack>
+      {isBooked && isShowDay && (
+        <Button label="Mark completed" icon="check" onPress={completeShow} />
+      )}
+      <Columns>
+        {isBooked && (
+          <Button label="Cancel show" variant="warning" onPress={cancelShow} />
+        )}
+        <Button
+          label="Delete show"
+          variant="destructive"
+          onPress={deleteShow}
+        />
+      </Columns>
+    </PaddedStack>
+  );
+}

@@ -1,0 +1,12 @@
+export const SPACING = { tiny: 4, small: 8, medium: 16, large: 32 };
+
+/** React Native multiplies these by the user's font scale. */
+export const FONT_SIZES = {
+  title: 30,
+  figure: 24,
+  body: 20,
+  caption: 16,
+  tab: 13,
+};
+
+export const MIN_TOUCH_SIZE = 48;
