@@ -1,0 +1,58 @@
+import {
+  createTemporaryDatabase,
+  dropTemporaryDatabase,
+} from '../../dev/databases';
+import { readConfiguration } from '../../server/configuration';
+import { createLogger } from '../../server/logger';
+import type { ServerDependencies } from '../../server/ServerContext';
+import { startServer, type RunningServer } from '../../server/startServer';
+import { createTestClock, TEST_START_TIME } from './testClock';
+
+export type TestServer = ReturnType<typeof setUpTestServer>;
+
+/** Runs the real server on a temporary database for a test file. Its clock is reset before each test. */
+export function setUpTestServer(
+  dependencies: Partial<ServerDependencies> = {},
+) {
+  const clock = createTestClock();
+  const instances: RunningServer[] = [];
+  let databaseUrl: string;
+
+  /** Starts a further server on the same database. */
+  async function startInstance() {
+    const configuration = readConfiguration({
+      DATABASE_URL: databaseUrl,
+      PORT: '0',
+    });
+    const instance = await startServer(configuration, {
+      logger: createLogger('error'),
+      getNow: clock.getNow,
+      ...dependencies,
+    });
+    instances.push(instance);
+    return instance;
+  }
+
+  beforeAll(async () => {
+    databaseUrl = await createTemporaryDatabase();
+    await startInstance();
+  });
+  beforeEach(() => clock.setTime(TEST_START_TIME));
+  afterAll(async () => {
+    await Promise.all(instances.map(instance => instance.stop()));
+    if (databaseUrl) {
+      await dropTemporaryDatabase(databaseUrl);
+    }
+  });
+
+  return {
+    clock,
+    startInstance,
+    get url() {
+      return instances[0].url;
+    },
+    get context() {
+      return instances[0].context;
+    },
+  };
+}

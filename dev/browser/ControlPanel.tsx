@@ -1,0 +1,103 @@
+import { useEffect, useReducer, type ReactElement } from 'react';
+import type { FakeServices } from '../fakes/createFakeServices';
+import type { ControllableFake, FakeControl } from '../fakes/FakeControl';
+import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+
+const REFRESH_INTERVAL_MS = 500;
+
+function Control({
+  control,
+  onChange,
+}: {
+  control: FakeControl;
+  onChange(): void;
+}): ReactElement {
+  switch (control.kind) {
+    case 'choice':
+      return (
+        <label>
+          {control.label}
+          <select
+            name={control.label}
+            value={control.getValue()}
+            onChange={event => {
+              control.setValue(event.target.value);
+              onChange();
+            }}
+          >
+            {control.options.map(option => (
+              <option key={option}>{option}</option>
+            ))}
+          </select>
+        </label>
+      );
+    case 'action':
+      return (
+        <button name={control.label} onClick={control.runAction}>
+          {control.label}
+        </button>
+      );
+    case 'input':
+      return (
+        <form
+          action={formData =>
+            control.submitText(String(formData.get(control.label)))
+          }
+        >
+          <label>
+            {control.label}
+            <input name={control.label} placeholder="Type, then Enter" />
+          </label>
+        </form>
+      );
+    case 'log':
+      return (
+        <details data-label={control.label}>
+          <summary>
+            {control.label} ({control.listLines().length})
+          </summary>
+          {control.listLines().map((line, index) => (
+            <p key={index}>{line}</p>
+          ))}
+        </details>
+      );
+  }
+}
+
+/** The panel beside the phone frame. It lists the controls of every fake, and the test logins. */
+export function ControlPanel({
+  services,
+}: {
+  services: FakeServices;
+}): ReactElement {
+  const [, refreshPanel] = useReducer(
+    (renderCount: number) => renderCount + 1,
+    0,
+  );
+  useEffect(() => {
+    const interval = setInterval(refreshPanel, REFRESH_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, []);
+  const controls = Object.values(services).flatMap(
+    service => (service as Partial<ControllableFake>).controls ?? [],
+  );
+
+  return (
+    <>
+      <h3>Fake phone</h3>
+      {controls.map(control => (
+        <Control
+          key={control.label}
+          control={control}
+          onChange={refreshPanel}
+        />
+      ))}
+      <h3>Test logins (password: {TEST_PASSWORD})</h3>
+      {Object.values(TEST_LOGINS).map(({ email, description }) => (
+        <div key={email}>
+          {email}: {description}
+        </div>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { ControlPanel } from './ControlPanel';
+import { openIndexedDbStorage } from './indexedDbStorage';
+
+const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+
+// Vite proxies every path outside /preview/ to the server, so both have one origin.
+const services = createFakeServices({
+  serverUrl: window.location.origin,
+  openStorage: openIndexedDbStorage,
+  clock: { getNow: () => Date.now(), getTimeZone: () => timeZone },
+});
+const { DialogHost } = services.dialogs;
+
+createRoot(document.getElementById('phone')!).render(
+  <>
+    <App services={services} />
+    <DialogHost />
+  </>,
+);
+createRoot(document.getElementById('panel')!).render(
+  <ControlPanel services={services} />,
+);

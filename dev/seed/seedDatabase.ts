@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { chunkArray } from '../../model/common/collections';
+import { getZonedIsoDate } from '../../model/common/zonedTime';
+import { buildUpsert, type Change } from '../../model/sync/change';
+import { MAX_PUSH_MUTATION_COUNT } from '../../model/sync/protocol';
+import { createAccount } from '../../server/auth/accounts';
+import type { ServerContext } from '../../server/ServerContext';
+import { pushMutations } from '../../server/sync/pushMutations';
+import { seedBandShows } from './seedBandShows';
+import type { SeedContext } from './SeedContext';
+import { seedEverydayMoney } from './seedEverydayMoney';
+import { seedSoloShows } from './seedSoloShows';
+import { TEST_LOGINS, TEST_PASSWORD, type SeedRole } from './testLogins';
+
+const SEED_STEPS = [seedBandShows, seedSoloShows, seedEverydayMoney];
+
+async function pushChanges(
+  server: ServerContext,
+  userId: string,
+  changes: Change[],
+): Promise<void> {
+  for (const batch of chunkArray(changes, MAX_PUSH_MUTATION_COUNT)) {
+    const mutations = batch.map(change => ({
+      ...change,
+      id: randomUUID(),
+      updatedAt: server.getNow(),
+    }));
+    const { rejections } = await pushMutations(server, userId, mutations);
+    if (rejections.length > 0) {
+      throw new Error(
+        `The server rejected a seed mutation: ${rejections[0].message}`,
+      );
+    }
+  }
+}
+
+async function createMusician(
+  server: ServerContext,
+  role: SeedRole,
+): Promise<string> {
+  const { email, name, instruments } = TEST_LOGINS[role];
+  const userId = await createAccount(server, {
+    email,
+    password: TEST_PASSWORD,
+  });
+  const handle = `${email.split('@')[0]}GigtillDemo`;
+  await pushChanges(server, userId, [
+    buildUpsert('user', userId, {
+      name,
+      instruments,
+      areaName: 'Nashville, TN',
+      homeLat: 36.17,
+      homeLng: -86.77,
+      lookingForWork: role !== 'leader',
+      payHandles: { cash: handle, paypal: handle },
+    }),
+  ]);
+  return userId;
+}
+
+/** Fills a database that has no account with four musicians and two years of their work. */
+export async function seedDatabase(server: ServerContext): Promise<void> {
+  if (
+    await server.database
+      .selectFrom('accounts')
+      .select('id')
+      .limit(1)
+      .executeTakeFirst()
+  ) {
+    return;
+  }
+  const userIds = {
+    leader: await createMusician(server, 'leader'),
+    bassist: await createMusician(server, 'bassist'),
+    drummer: await createMusician(server, 'drummer'),
+    soloist: await createMusician(server, 'soloist'),
+  };
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const context: SeedContext = {
+    server,
+    userIds,
+    timeZone,
+    today: getZonedIsoDate(server.getNow(), timeZone),
+    pushChanges: (role, changes) => pushChanges(server, userIds[role], changes),
+  };
+  for (const runSeedStep of SEED_STEPS) {
+    await runSeedStep(context);
+  }
+}
