@@ -18,6 +18,15 @@ import { ShowEditScreen } from '../screens/shows/edit/ShowEditScreen';
 import { ShowsScreen } from '../screens/shows/ShowsScreen';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
+import { NETWORK_SCREENS } from './groups/networkScreens';
+import { INVITATION_SCREENS } from './groups/invitationScreens';
+import { LINEUP_SCREENS } from './groups/lineupScreens';
+import { PAYOUT_SCREENS } from './groups/payoutScreens';
+import { CALENDAR_SCREENS } from './groups/calendarScreens';
+import { SONG_SCREENS } from './groups/songScreens';
+import { INVOICE_SCREENS } from './groups/invoiceScreens';
+import { TAX_SCREENS } from './groups/taxScreens';
+import { IMPORT_SCREENS } from './groups/importScreens';
 
 export function SignedInNavigator(): ReactElement {
   const user = useRecord('user', useAccount().userId);
@@ -47,6 +56,15 @@ export function SignedInNavigator(): ReactElement {
       <Stack.Screen name="VenueEdit" component={VenueEditScreen} />
       <Stack.Screen name="ContactEdit" component={ContactEditScreen} />
       <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
+      {NETWORK_SCREENS}
+      {INVITATION_SCREENS}
+      {LINEUP_SCREENS}
+      {PAYOUT_SCREENS}
+      {CALENDAR_SCREENS}
+      {SONG_SCREENS}
+      {INVOICE_SCREENS}
+      {TAX_SCREENS}
+      {IMPORT_SCREENS}
     </Stack.Navigator>
   );
 }

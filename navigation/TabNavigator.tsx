@@ -13,6 +13,8 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoneyScreen } from '../screens/money/list/MoneyScreen';
 import { FONT_SIZES } from '../theme/metrics';
 import type { TabRoutes } from './routes';
+import { useInvitationLinks } from './useInvitationLinks';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -31,6 +33,8 @@ function buildTabOptions(
 }
 
 export function TabNavigator(): ReactElement {
+  useInvitationLinks();
+  useNotificationTaps();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const screenOptions: BottomTabNavigationOptions = {

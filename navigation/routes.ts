@@ -2,6 +2,15 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MoneyEntryFields } from '../model/money/moneyEntry';
 import type { ShowFields } from '../model/shows/show';
+import type { NetworkRoutes } from './groups/networkScreens';
+import type { InvitationRoutes } from './groups/invitationScreens';
+import type { LineupRoutes } from './groups/lineupScreens';
+import type { PayoutRoutes } from './groups/payoutScreens';
+import type { CalendarRoutes } from './groups/calendarScreens';
+import type { SongRoutes } from './groups/songScreens';
+import type { InvoiceRoutes } from './groups/invoiceScreens';
+import type { TaxRoutes } from './groups/taxScreens';
+import type { ImportRoutes } from './groups/importScreens';
 
 export type TabRoutes = {
   Home: undefined;
@@ -12,27 +21,35 @@ export type TabRoutes = {
 };
 
 /** Every stack screen and its parameters. An editor without a record id creates a record. */
-export type StackRoutes = {
-  Welcome: undefined;
-  SignIn: { mode: 'signIn' | 'signUp' };
-  FirstDownload: undefined;
-  ProfileSetup: undefined;
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+export type StackRoutes = ImportRoutes &
+  TaxRoutes &
+  InvoiceRoutes &
+  SongRoutes &
+  CalendarRoutes &
+  PayoutRoutes &
+  LineupRoutes &
+  InvitationRoutes &
+  NetworkRoutes & {
+    Welcome: undefined;
+    SignIn: { mode: 'signIn' | 'signUp' };
+    FirstDownload: undefined;
+    ProfileSetup: undefined;
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  Settings: undefined;
-  Profile: undefined;
-  RejectedChanges: undefined;
+    Settings: undefined;
+    Profile: undefined;
+    RejectedChanges: undefined;
 
-  Shows: undefined;
-  ShowDetail: { showId: string };
-  ShowEdit: { showId?: string; initialFields?: Partial<ShowFields> };
+    Shows: undefined;
+    ShowDetail: { showId: string };
+    ShowEdit: { showId?: string; initialFields?: Partial<ShowFields> };
 
-  Directory: undefined;
-  VenueEdit: { venueId?: string };
-  ContactEdit: { contactId?: string };
+    Directory: undefined;
+    VenueEdit: { venueId?: string };
+    ContactEdit: { contactId?: string };
 
-  EntryEdit: { entryId?: string; initialFields?: Partial<MoneyEntryFields> };
-};
+    EntryEdit: { entryId?: string; initialFields?: Partial<MoneyEntryFields> };
+  };
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;

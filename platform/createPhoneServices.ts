@@ -10,6 +10,15 @@ import { phoneLinks } from './phoneLinks';
 import { phoneLocation } from './phoneLocation';
 import { PhoneDateTimePicker } from './views/PhoneDateTimePicker';
 import { PhoneSkeletonList } from './views/PhoneSkeletonList';
+import { phoneSharing } from './phoneSharing';
+import { phoneAddressBook } from './phoneAddressBook';
+import { phoneIncomingLinks } from './phoneIncomingLinks';
+import { phoneClipboard } from './phoneClipboard';
+import { phoneCalendars } from './phoneCalendars';
+import { phoneLocalNotifications } from './phoneLocalNotifications';
+import { phonePhotos } from './phonePhotos';
+import { phoneFilePicker } from './phoneFilePicker';
+import { PhoneCamera } from './views/PhoneCamera';
 
 export function createPhoneServices(serverUrl: string): Services {
   const isForeground = createForegroundFlag();
@@ -24,8 +33,17 @@ export function createPhoneServices(serverUrl: string): Services {
     dialogs: phoneDialogs,
     links: phoneLinks,
     location: phoneLocation,
+    sharing: phoneSharing,
+    addressBook: phoneAddressBook,
+    incomingLinks: phoneIncomingLinks,
+    clipboard: phoneClipboard,
+    calendars: phoneCalendars,
+    localNotifications: phoneLocalNotifications,
+    photos: phonePhotos,
+    filePicker: phoneFilePicker,
     views: {
       DateTimePicker: PhoneDateTimePicker,
+      Camera: PhoneCamera,
       SkeletonList: PhoneSkeletonList,
     },
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),

@@ -7,6 +7,12 @@ import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
 import { createRequestLogger } from './http/requestLogger';
 import type { ServerContext } from './ServerContext';
 import { createSyncRouter } from './sync/syncRouter';
+import { createMusicianRouter } from './network/musicianRouter';
+import { createEmailVerificationRouter } from './mail/emailVerificationRouter';
+import { createInvitationRouter } from './invitations/invitationRouter';
+import { createAvailabilityRouter } from './calendar/availabilityRouter';
+import { createInvoiceRouter } from './invoices/invoiceRouter';
+import { createReceiptRouter } from './receipts/receiptRouter';
 
 export function createApp(context: ServerContext): Express {
   const app = express();
@@ -28,6 +34,12 @@ export function createApp(context: ServerContext): Express {
   app.use(express.json({ limit: '100kb' }));
   app.use('/auth', createAuthRouter(context));
   app.use('/areas', createAreaRouter(context));
+  app.use('/musicians', createMusicianRouter(context));
+  app.use('/email-verification', createEmailVerificationRouter(context));
+  app.use('/invitations', createInvitationRouter(context));
+  app.use('/availability', createAvailabilityRouter(context));
+  app.use('/invoices', createInvoiceRouter(context));
+  app.use('/receipts', createReceiptRouter(context));
 
   app.use(rejectUnknownRoute, createErrorHandler(context.logger));
   return app;

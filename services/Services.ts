@@ -7,6 +7,14 @@ import type { Links } from './device/Links';
 import type { LocationService } from './device/LocationService';
 import type { NativeViews } from './device/NativeViews';
 import type { ObservableFlag } from './device/ObservableFlag';
+import type { Sharing } from './device/Sharing';
+import type { AddressBook } from './device/AddressBook';
+import type { IncomingLinks } from './device/IncomingLinks';
+import type { Clipboard } from './device/Clipboard';
+import type { Calendars } from './device/Calendars';
+import type { LocalNotifications } from './device/LocalNotifications';
+import type { Photos } from './device/Photos';
+import type { FilePicker } from './device/FilePicker';
 
 /** The services that sync needs. */
 export interface SyncServices {
@@ -27,6 +35,14 @@ export interface Services extends SyncServices {
   dialogs: Dialogs;
   links: Links;
   location: LocationService;
+  sharing: Sharing;
+  addressBook: AddressBook;
+  incomingLinks: IncomingLinks;
+  clipboard: Clipboard;
+  calendars: Calendars;
+  localNotifications: LocalNotifications;
+  photos: Photos;
+  filePicker: FilePicker;
   views: NativeViews;
   hideLaunchScreen(): void;
 }

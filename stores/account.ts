@@ -3,15 +3,49 @@ import type { Services } from '../services/Services';
 import {
   openAccountConnection,
   type AccountConnection,
+  type AccountResource,
 } from './accountConnection';
+import { startCalendarSync, type CalendarSync } from './calendar/calendarSync';
+import { startReminders, type Reminders } from './calendar/reminders';
+import { startReceipts, type Receipts } from './receipts/receipts';
+
+interface AccountFeatures {
+  calendarSync: CalendarSync;
+  reminders: Reminders;
+  receipts: Receipts;
+}
 
 /** Everything that belongs to the signed-in user. */
-export type Account = AccountConnection;
+export type Account = AccountConnection & AccountFeatures;
 
-export function openAccount(
+export async function openAccount(
   services: Services,
   session: AuthResponse,
   onUnauthenticated: () => void,
 ): Promise<Account> {
-  return openAccountConnection(services, session, onUnauthenticated);
+  const connection = await openAccountConnection(
+    services,
+    session,
+    onUnauthenticated,
+  );
+  const features: AccountFeatures = {
+    calendarSync: startCalendarSync(services, connection),
+    reminders: startReminders(services, connection),
+    receipts: startReceipts(services, connection),
+  };
+  const resources: AccountResource[] = [connection, ...Object.values(features)];
+
+  return {
+    ...connection,
+    ...features,
+    async close() {
+      await Promise.all(resources.map(resource => resource.close()));
+    },
+    async clearSyncedData() {
+      await Promise.all([
+        ...resources.map(resource => resource.clearSyncedData()),
+        services.sharing.deleteSharedFiles(),
+      ]);
+    },
+  };
 }

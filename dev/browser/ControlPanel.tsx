@@ -2,6 +2,7 @@ import { useEffect, useReducer, type ReactElement } from 'react';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { ControllableFake, FakeControl } from '../fakes/FakeControl';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+import { SharedDocumentList } from './SharedDocumentList';
 
 const REFRESH_INTERVAL_MS = 500;
 
@@ -92,6 +93,7 @@ export function ControlPanel({
           onChange={refreshPanel}
         />
       ))}
+      <SharedDocumentList documents={services.sharing.sharedDocuments} />
       <h3>Test logins (password: {TEST_PASSWORD})</h3>
       {Object.values(TEST_LOGINS).map(({ email, description }) => (
         <div key={email}>

@@ -10,12 +10,35 @@ import {
 } from './createFakeSyncServices';
 import { FakeDateTimePicker } from './views/FakeDateTimePicker';
 import { FakeSkeletonList } from './views/FakeSkeletonList';
+import { createFakeSharing, type FakeSharing } from './fakeSharing';
+import { createFakeAddressBook, type FakeAddressBook } from './fakeAddressBook';
+import {
+  createFakeIncomingLinks,
+  type FakeIncomingLinks,
+} from './fakeIncomingLinks';
+import { createFakeClipboard, type FakeClipboard } from './fakeClipboard';
+import { createFakeCalendars, type FakeCalendars } from './fakeCalendars';
+import {
+  createFakeLocalNotifications,
+  type FakeLocalNotifications,
+} from './fakeLocalNotifications';
+import { createFakePhotos, type FakePhotos } from './fakePhotos';
+import { createFakeFilePicker, type FakeFilePicker } from './fakeFilePicker';
+import { FakeCamera } from './views/FakeCamera';
 
 export type FakeServices = Services &
   FakeSyncServices & {
     dialogs: FakeDialogs;
     links: FakeLinks;
     location: FakeLocation;
+    filePicker: FakeFilePicker;
+    photos: FakePhotos;
+    localNotifications: FakeLocalNotifications;
+    calendars: FakeCalendars;
+    clipboard: FakeClipboard;
+    incomingLinks: FakeIncomingLinks;
+    addressBook: FakeAddressBook;
+    sharing: FakeSharing;
   };
 
 /** Returns one fake phone that talks to the real server at `options.serverUrl`. */
@@ -26,8 +49,17 @@ export function createFakeServices(options: DeviceOptions): FakeServices {
     dialogs: createFakeDialogs(),
     links: createFakeLinks(),
     location: createFakeLocation(),
+    sharing: createFakeSharing(),
+    addressBook: createFakeAddressBook(),
+    incomingLinks: createFakeIncomingLinks(),
+    clipboard: createFakeClipboard(),
+    calendars: createFakeCalendars(options),
+    localNotifications: createFakeLocalNotifications(),
+    photos: createFakePhotos(options),
+    filePicker: createFakeFilePicker(),
     views: {
       DateTimePicker: FakeDateTimePicker,
+      Camera: FakeCamera,
       SkeletonList: FakeSkeletonList,
     },
     hideLaunchScreen: () => undefined,

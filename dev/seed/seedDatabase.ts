@@ -11,8 +11,24 @@ import type { SeedContext } from './SeedContext';
 import { seedEverydayMoney } from './seedEverydayMoney';
 import { seedSoloShows } from './seedSoloShows';
 import { TEST_LOGINS, TEST_PASSWORD, type SeedRole } from './testLogins';
+import { seedNetwork } from './seedNetwork';
+import { seedBands } from './seedBands';
+import { seedAvailability } from './seedAvailability';
+import { seedSetlists } from './seedSetlists';
+import { seedInvoices } from './seedInvoices';
+import { seedTax } from './seedTax';
 
-const SEED_STEPS = [seedBandShows, seedSoloShows, seedEverydayMoney];
+const SEED_STEPS = [
+  seedBandShows,
+  seedSoloShows,
+  seedEverydayMoney,
+  seedNetwork,
+  seedBands,
+  seedAvailability,
+  seedSetlists,
+  seedInvoices,
+  seedTax,
+];
 
 async function pushChanges(
   server: ServerContext,

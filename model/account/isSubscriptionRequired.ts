@@ -1,6 +1,6 @@
 import type { Change } from '../sync/change';
 
-/** Returns whether an expired subscription blocks `change`. Marking read stays available. */
+/** Returns whether an expired subscription blocks `change`. Marking read and blocking stay available. */
 export function isSubscriptionRequired({ type }: Change): boolean {
-  return type !== 'notification';
+  return type !== 'notification' && type !== 'block';
 }

@@ -43,11 +43,27 @@ import {
   type SetlistEntry,
 } from '../songs/setlistEntry';
 import { songFieldsSchema, type Song } from '../songs/song';
+import type { Musician } from '../network/musician';
+import { connectionFieldsSchema, type Connection } from '../network/connection';
+import { blockFieldsSchema, type Block } from '../network/block';
+import { bandFieldsSchema, type Band } from '../bands/band';
+import { bandMemberFieldsSchema, type BandMember } from '../bands/bandMember';
+import {
+  joinRequestFieldsSchema,
+  type JoinRequest,
+} from '../lineup/joinRequest';
+import {
+  invoiceSettingsFieldsSchema,
+  type InvoiceSettings,
+} from '../invoices/invoiceSettings';
+import { taxSettingsFieldsSchema, type TaxSettings } from '../tax/taxSettings';
+import { taxPaymentFieldsSchema, type TaxPayment } from '../tax/taxPayment';
 
 /** Every synced record, by its `type` on the wire. */
 export interface RecordMap {
   account: AccountDetails;
   subscription: Subscription;
+  musician: Musician;
   user: User;
   contact: Contact;
   venue: Venue;
@@ -60,6 +76,14 @@ export interface RecordMap {
   payout: Payout;
   moneyEntry: MoneyEntry;
   availability: Availability;
+  connection: Connection;
+  block: Block;
+  band: Band;
+  bandMember: BandMember;
+  joinRequest: JoinRequest;
+  invoiceSettings: InvoiceSettings;
+  taxSettings: TaxSettings;
+  taxPayment: TaxPayment;
   notification: Notification;
 }
 
@@ -77,6 +101,14 @@ export const EDITABLE_SCHEMAS = {
   payout: payoutFieldsSchema,
   moneyEntry: moneyEntryFieldsSchema,
   availability: availabilityFieldsSchema,
+  connection: connectionFieldsSchema,
+  block: blockFieldsSchema,
+  band: bandFieldsSchema,
+  bandMember: bandMemberFieldsSchema,
+  joinRequest: joinRequestFieldsSchema,
+  invoiceSettings: invoiceSettingsFieldsSchema,
+  taxSettings: taxSettingsFieldsSchema,
+  taxPayment: taxPaymentFieldsSchema,
   notification: notificationFieldsSchema,
 };
 
@@ -91,7 +123,7 @@ export type EditableFields<Type extends EditableType> = z.output<
 export const EDITABLE_TYPES = Object.keys(EDITABLE_SCHEMAS) as EditableType[];
 
 /** The types that only the server writes. */
-const READ_ONLY_TYPES: RecordType[] = ['account', 'subscription'];
+const READ_ONLY_TYPES: RecordType[] = ['account', 'subscription', 'musician'];
 
 export const RECORD_TYPES: RecordType[] = [
   ...READ_ONLY_TYPES,

@@ -44,6 +44,23 @@ export function SettingsScreen({
           subtitle={user?.name}
           onPress={() => navigation.navigate('Profile')}
         />
+        <LinkRow
+          icon="email-outline"
+          title="Email"
+          subtitle={account?.email}
+          warning={account?.isEmailVerified ? undefined : 'Not verified'}
+          onPress={() => navigation.navigate('EmailVerification')}
+        />
+        <LinkRow
+          icon="calendar-sync-outline"
+          title="Calendar and reminders"
+          onPress={() => navigation.navigate('CalendarSettings')}
+        />
+        <LinkRow
+          icon="account-cancel-outline"
+          title="Blocked musicians"
+          onPress={() => navigation.navigate('BlockedMusicians')}
+        />
         <ListRow
           icon="logout"
           title="Sign out"

@@ -6,13 +6,16 @@ import { ActionBar } from '../../components/layout/ActionBar';
 import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { OwedTotals } from '../payouts/OwedTotals';
 import { NextShows } from './NextShows';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
-      <HeaderPanel title="Gigtill" left={null} />
+      <HeaderPanel title="Gigtill" left={null}>
+        <OwedTotals />
+      </HeaderPanel>
       <ScrollContent>
         <NextShows />
       </ScrollContent>

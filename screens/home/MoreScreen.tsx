@@ -4,6 +4,7 @@ import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicat
 import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { SectionHeader } from '../../components/layout/SectionHeader';
 import { LinkRow } from '../../components/lists/ListRow';
 
 export function MoreScreen(): ReactElement {
@@ -12,16 +13,60 @@ export function MoreScreen(): ReactElement {
     <Screen>
       <HeaderPanel title="More" left={null} />
       <ScrollContent>
+        <SectionHeader title="Gigs" />
         <LinkRow
           icon="microphone-variant"
           title="Shows"
           onPress={() => navigation.navigate('Shows')}
         />
         <LinkRow
+          icon="music-note-outline"
+          title="Songs"
+          onPress={() => navigation.navigate('Songs')}
+        />
+        <LinkRow
           icon="map-marker-outline"
           title="Venues & Contacts"
           onPress={() => navigation.navigate('Directory')}
         />
+        <SectionHeader title="People" />
+        <LinkRow
+          icon="account-search-outline"
+          title="Musicians"
+          onPress={() => navigation.navigate('Musicians')}
+        />
+        <LinkRow
+          icon="account-group-outline"
+          title="Bands"
+          onPress={() => navigation.navigate('Bands')}
+        />
+        <LinkRow
+          icon="account-question-outline"
+          title="Join requests"
+          onPress={() => navigation.navigate('JoinRequests')}
+        />
+        <LinkRow
+          icon="ticket-confirmation-outline"
+          title="Enter an invitation"
+          onPress={() => navigation.navigate('InvitationClaim', {})}
+        />
+        <SectionHeader title="Paperwork" />
+        <LinkRow
+          icon="file-document-outline"
+          title="Invoices"
+          onPress={() => navigation.navigate('Invoices')}
+        />
+        <LinkRow
+          icon="bank-outline"
+          title="Tax and export"
+          onPress={() => navigation.navigate('Tax', {})}
+        />
+        <LinkRow
+          icon="file-import-outline"
+          title="Import money"
+          onPress={() => navigation.navigate('Import')}
+        />
+        <SectionHeader title="App" />
         <LinkRow
           icon="cog-outline"
           title="Settings"

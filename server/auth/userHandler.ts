@@ -1,6 +1,7 @@
 import type { User } from '../../model/account/user';
 import { isDeepEqual } from '../../model/common/comparison';
 import { MutationError } from '../../model/sync/MutationError';
+import { renameBandMembers } from '../bands/renameBandMembers';
 import { loadReferringRecords } from '../sync/loadReferringRecords';
 import { assertAllowed, type RecordHandler } from '../sync/RecordHandler';
 
@@ -27,5 +28,11 @@ export const userHandler: RecordHandler<User> = {
       'forbidden',
       'A profile is deleted only with its account.',
     );
+  },
+
+  async handleWrite({ transaction, previous, next }) {
+    if (previous && next && previous.name !== next.name) {
+      await renameBandMembers(transaction, next);
+    }
   },
 };

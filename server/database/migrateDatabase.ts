@@ -2,6 +2,12 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { ACCOUNTS_SQL } from './migrations/001_accounts';
 import { SYNC_SQL } from './migrations/002_sync';
 import { RECORDS_SQL } from './migrations/003_records';
+import { NETWORK_SQL } from './migrations/004_network';
+import { INVITATIONS_SQL } from './migrations/005_invitations';
+import { BANDS_SQL } from './migrations/006_bands';
+import { INVOICES_SQL } from './migrations/007_invoices';
+import { RECEIPTS_SQL } from './migrations/008_receipts';
+import { TAX_SQL } from './migrations/009_tax';
 import type { Database } from './tables';
 
 /** Applied in name order. A released migration is never edited: add the next one. */
@@ -9,6 +15,12 @@ const MIGRATION_SQL: Record<string, string> = {
   '001_accounts': ACCOUNTS_SQL,
   '002_sync': SYNC_SQL,
   '003_records': RECORDS_SQL,
+  '004_network': NETWORK_SQL,
+  '005_invitations': INVITATIONS_SQL,
+  '006_bands': BANDS_SQL,
+  '007_invoices': INVOICES_SQL,
+  '008_receipts': RECEIPTS_SQL,
+  '009_tax': TAX_SQL,
 };
 
 function createMigration(statements: string): Migration {

@@ -2,9 +2,19 @@ import type { Kysely } from 'kysely';
 import type { AuthTables } from '../auth/tables';
 import type { SubscriptionTables } from '../subscription/tables';
 import type { SyncTables } from '../sync/tables';
+import type { MailTables } from '../mail/tables';
+import type { InvitationTables } from '../invitations/tables';
+import type { InvoiceTables } from '../invoices/tables';
+import type { ReceiptTables } from '../receipts/tables';
 
 /** Names are camelCase here and snake_case in SQL. A `timestamptz` is an ISO 8601 string. */
-export type Tables = AuthTables & SubscriptionTables & SyncTables;
+export type Tables = AuthTables &
+  ReceiptTables &
+  InvoiceTables &
+  InvitationTables &
+  MailTables &
+  SubscriptionTables &
+  SyncTables;
 
 /** The connection pool, or a transaction on it. */
 export type Database = Kysely<Tables>;

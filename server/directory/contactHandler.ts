@@ -1,5 +1,6 @@
 import { isDeepEqual } from '../../model/common/comparison';
 import type { Contact } from '../../model/directory/contact';
+import { renameBandMembers } from '../bands/renameBandMembers';
 import { loadReferringRecords } from '../sync/loadReferringRecords';
 import type { RecordHandler } from '../sync/RecordHandler';
 
@@ -24,5 +25,11 @@ export const contactHandler: RecordHandler<Contact> = {
       );
     }
     return next;
+  },
+
+  async handleWrite({ transaction, previous, next }) {
+    if (previous && next && previous.name !== next.name) {
+      await renameBandMembers(transaction, next);
+    }
   },
 };

@@ -13,6 +13,14 @@ import { showHandler } from '../shows/showHandler';
 import { setlistEntryHandler } from '../songs/setlistEntryHandler';
 import { songHandler } from '../songs/songHandler';
 import type { RecordHandler } from './RecordHandler';
+import { connectionHandler } from '../network/connectionHandler';
+import { blockHandler } from '../network/blockHandler';
+import { bandHandler } from '../bands/bandHandler';
+import { bandMemberHandler } from '../bands/bandMemberHandler';
+import { joinRequestHandler } from '../lineup/joinRequestHandler';
+import { invoiceSettingsHandler } from '../invoices/invoiceSettingsHandler';
+import { taxSettingsHandler } from '../tax/taxSettingsHandler';
+import { taxPaymentHandler } from '../tax/taxPaymentHandler';
 
 export const RECORD_HANDLERS: {
   [Type in EditableType]: RecordHandler<RecordMap[Type]>;
@@ -29,5 +37,13 @@ export const RECORD_HANDLERS: {
   payout: payoutHandler,
   moneyEntry: moneyEntryHandler,
   availability: availabilityHandler,
+  connection: connectionHandler,
+  block: blockHandler,
+  band: bandHandler,
+  bandMember: bandMemberHandler,
+  joinRequest: joinRequestHandler,
+  invoiceSettings: invoiceSettingsHandler,
+  taxSettings: taxSettingsHandler,
+  taxPayment: taxPaymentHandler,
   notification: notificationHandler,
 };

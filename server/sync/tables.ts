@@ -19,6 +19,14 @@ export const RECORD_TABLE_NAMES = {
   payout: 'payouts',
   moneyEntry: 'moneyEntries',
   availability: 'availabilities',
+  connection: 'connections',
+  block: 'blocks',
+  band: 'bands',
+  bandMember: 'bandMembers',
+  joinRequest: 'joinRequests',
+  invoiceSettings: 'invoiceSettings',
+  taxSettings: 'taxSettings',
+  taxPayment: 'taxPayments',
   notification: 'notifications',
 } as const satisfies Record<EditableType, string>;
 

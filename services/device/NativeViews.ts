@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { CameraProps } from './CameraProps';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -17,5 +18,6 @@ export interface SkeletonListProps {
 /** Views that only a phone can draw. */
 export interface NativeViews {
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  Camera: ComponentType<CameraProps>;
   SkeletonList: ComponentType<SkeletonListProps>;
 }

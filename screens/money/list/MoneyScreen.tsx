@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Button } from '../../../components/inputs/Button';
-import { OutlinedIconButton } from '../../../components/inputs/IconButton';
+import {
+  IconButton,
+  OutlinedIconButton,
+} from '../../../components/inputs/IconButton';
 import { HeaderPanel } from '../../../components/layout/HeaderPanel';
 import { Screen } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
@@ -50,7 +53,16 @@ export function MoneyScreen(): ReactElement {
 
   return (
     <Screen>
-      <HeaderPanel title="Money" left={null}>
+      <HeaderPanel
+        title="Money"
+        left={
+          <IconButton
+            icon="bank-outline"
+            label="Tax"
+            onPress={() => navigation.navigate('Tax', {})}
+          />
+        }
+      >
         <ListToolbar
           searchLabel="Search money"
           query={query.searchText}

@@ -8,6 +8,11 @@ import { ShowSchedule } from '../../../components/shows/ShowSchedule';
 import { useAccount, useRecord } from '../../../contexts/AccountContext';
 import { getShowName } from '../../../model/shows/show';
 import type { ScreenProps } from '../../../navigation/routes';
+import { OwnSlotPanel } from '../../lineup/OwnSlotPanel';
+import { LineupSection } from '../../lineup/LineupSection';
+import { ItinerarySection } from '../../itinerary/ItinerarySection';
+import { SetlistSection } from '../../songs/SetlistSection';
+import { ShowActionBar } from './ShowActionBar';
 import { ShowFacts } from './ShowFacts';
 import { ShowFigures } from './ShowFigures';
 import { ShowMoneySection } from './ShowMoneySection';
@@ -43,10 +48,15 @@ export function ShowDetailScreen({
         <ShowFigures show={show} />
       </HeaderPanel>
       <ScrollContent>
+        {!isOwner && <OwnSlotPanel show={show} />}
+        <ItinerarySection show={show} />
+        <LineupSection show={show} />
+        <SetlistSection show={show} />
         <ShowFacts show={show} />
         <ShowMoneySection show={show} />
         {isOwner && <ShowOwnerActions show={show} />}
       </ScrollContent>
+      <ShowActionBar show={show} />
     </Screen>
   );
 }

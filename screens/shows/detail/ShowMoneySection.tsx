@@ -7,6 +7,7 @@ import { EntryRow } from '../../../components/money/EntryRow';
 import { useTable } from '../../../contexts/AccountContext';
 import { sortEntriesLatestFirst } from '../../../model/money/entryFilter';
 import type { Show } from '../../../model/shows/show';
+import { ShowPaymentActions } from '../../payouts/ShowPaymentActions';
 
 export function ShowMoneySection({ show }: { show: Show }): ReactElement {
   const navigation = useNavigation();
@@ -34,6 +35,7 @@ export function ShowMoneySection({ show }: { show: Show }): ReactElement {
           Add a deposit, tips or an expense for this show.
         </SectionNote>
       )}
+      <ShowPaymentActions show={show} />
     </>
   );
 }

@@ -54,6 +54,11 @@ export function ShowOwnerActions({ show }: { show: Show }): ReactElement {
       {isBooked && isShowDay && (
         <Button label="Mark completed" icon="check" onPress={completeShow} />
       )}
+      <Button
+        label="Duplicate or repeat"
+        icon="content-copy"
+        onPress={() => navigation.navigate('ShowRepeat', { showId: show.id })}
+      />
       <Columns>
         {isBooked && (
           <Button label="Cancel show" variant="warning" onPress={cancelShow} />

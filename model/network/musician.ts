@@ -1,0 +1,4 @@
+import type { User } from '../account/user';
+
+/** What any signed-in user may see of another. It is synced to the users that they are connected with. */
+export type Musician = Pick<User, 'id' | 'name' | 'instruments' | 'areaName'>;

@@ -1,0 +1,4 @@
+// SKELETON
+import type { Calendars } from '../services/device/Calendars';
+
+export const phoneCalendars = {} as Calendars;

@@ -1,0 +1,4 @@
+// SKELETON
+import type { FilePicker } from '../services/device/FilePicker';
+
+export const phoneFilePicker = {} as FilePicker;

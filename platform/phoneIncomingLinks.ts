@@ -1,0 +1,4 @@
+// SKELETON
+import type { IncomingLinks } from '../services/device/IncomingLinks';
+
+export const phoneIncomingLinks = {} as IncomingLinks;

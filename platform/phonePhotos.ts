@@ -1,0 +1,4 @@
+// SKELETON
+import type { Photos } from '../services/device/Photos';
+
+export const phonePhotos = {} as Photos;

@@ -1,0 +1,4 @@
+// SKELETON
+import type { Sharing } from '../services/device/Sharing';
+
+export const phoneSharing = {} as Sharing;

@@ -1,0 +1,9 @@
+// SKELETON
+import type { ReactElement } from 'react';
+import type { Show } from '../../model/shows/show';
+
+export function CalendarExportButton(_props: {
+  show: Show;
+}): ReactElement | null {
+  return null;
+}

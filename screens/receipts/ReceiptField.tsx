@@ -1,0 +1,9 @@
+// SKELETON
+import type { ReactElement } from 'react';
+import type { RecordEditor } from '../../contexts/editing/useRecordEditor';
+
+export function ReceiptField(_props: {
+  editor: RecordEditor<'moneyEntry'>;
+}): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+// SKELETON
+import type { Band } from '../../model/bands/band';
+import type { RecordHandler } from '../sync/RecordHandler';
+
+export const bandHandler: RecordHandler<Band> = {};

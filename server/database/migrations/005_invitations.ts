@@ -1,0 +1,2 @@
+// SKELETON
+export const INVITATIONS_SQL = 'SELECT 1';

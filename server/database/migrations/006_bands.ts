@@ -1,0 +1,2 @@
+// SKELETON
+export const BANDS_SQL = 'SELECT 1';

@@ -1,0 +1,2 @@
+// SKELETON
+export const INVOICES_SQL = 'SELECT 1';

@@ -1,0 +1,2 @@
+// SKELETON
+export const RECEIPTS_SQL = 'SELECT 1';

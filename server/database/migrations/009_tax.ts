@@ -1,0 +1,2 @@
+// SKELETON
+export const TAX_SQL = 'SELECT 1';

@@ -1,0 +1,5 @@
+// SKELETON
+import type { Connection } from '../../model/network/connection';
+import type { RecordHandler } from '../sync/RecordHandler';
+
+export const connectionHandler: RecordHandler<Connection> = {};

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { listDistinct } from '../../model/common/collections';
+import type { NotificationContent } from '../../model/notifications/notification';
+import type { RecordTransaction } from '../sync/RecordTransaction';
+
+interface NotificationRequest extends NotificationContent {
+  /** A user has one notification per group. A new one replaces the earlier one, and is unread. */
+  groupKey?: string;
+}
+
+/** Notifies `userIds`, except the user who causes the transaction. Null ids are ignored. */
+export async function createNotifications(
+  transaction: RecordTransaction,
+  userIds: readonly (string | null)[],
+  { groupKey, ...content }: NotificationRequest,
+): Promise<void> {
+  const { actorId, now } = transaction;
+  const recipients = listDistinct(userIds)
+    .filter(userId => userId !== actorId)
+    .map(ownerId => ({
+      id: groupKey ? `notification:${ownerId}:${groupKey}` : randomUUID(),
+      ownerId,
+    }));
+  if (groupKey) {
+    await transaction.loadRecords(
+      'notification',
+      recipients.map(({ id }) => id),
+    );
+  }
+  for (const recipient of recipients) {
+    transaction.records.putRecord('notification', {
+      ...recipient,
+      ...content,
+      updatedAt: now,
+      read: false,
+      createdAt: new Date(now).toISOString(),
+    });
+    // A device that read the earlier notification offline must not mark this one read.
+    transaction.getRowMetadata('notification', recipient.id).fieldUpdatedAt = {
+      read: now,
+    };
+  }
+}
