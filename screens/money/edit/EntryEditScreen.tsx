@@ -18,6 +18,8 @@ import {
 } from '../../../model/money/moneyEntry';
 import { isGeneratedEntryId } from '../../../model/settlement/generatedIds';
 import type { ScreenProps } from '../../../navigation/routes';
+import { PaymentStatusField } from '../../payouts/PaymentStatusField';
+import { ReceiptField } from '../../receipts/ReceiptField';
 import { ShowLinkField } from './ShowLinkField';
 import { useAutoCategory } from './useAutoCategory';
 
@@ -95,6 +97,7 @@ export function EntryEditScreen({
         {...bindField('category')}
         onChange={category => setFields({ category, autoCategorized: false })}
       />
+      <PaymentStatusField editor={editor} />
       <DateInput label="Date" {...bindField('date')} />
       <ShowLinkField
         value={values.showId}
@@ -114,6 +117,7 @@ export function EntryEditScreen({
           {...bindField('venueId')}
         />
       )}
+      <ReceiptField editor={editor} />
     </RecordEditorScreen>
   );
 }
