@@ -1,4 +1,6 @@
-// SKELETON
+import NativeClipboard from '@react-native-clipboard/clipboard';
 import type { Clipboard } from '../services/device/Clipboard';
 
-export const phoneClipboard = {} as Clipboard;
+export const phoneClipboard: Clipboard = {
+  copyText: text => NativeClipboard.setString(text),
+};

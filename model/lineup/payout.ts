@@ -25,6 +25,8 @@ export const payoutFieldsSchema = z.object({
 
 export type PayoutFields = z.output<typeof payoutFieldsSchema>;
 
+export type PayoutStatus = PayoutFields['status'];
+
 export interface Payout extends OwnedRecord, PayoutFields {
   /** The paying user, or null when the payer is a contact. */
   payerId: string | null;

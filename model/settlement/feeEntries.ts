@@ -119,7 +119,7 @@ export function writeFeeEntries(
     listCharges(show, invoice),
   );
   const feeInstallments: FeeInstallment[] = [];
-  let depositCents = sumRecordedShowIncome(entries, show.ownerId);
+  let depositCents = sumRecordedShowIncome(entries.values(), show.ownerId);
   for (const [index, installment] of installments.entries()) {
     const { portionCents, paidDate, state } = installment;
     let { bookedCents } = installment;

@@ -60,10 +60,10 @@ export function listRecordedShowIncome(
 }
 
 export function sumRecordedShowIncome(
-  entries: EntryMap,
+  entries: Iterable<MoneyEntry>,
   userId: string,
 ): number {
-  return sumAmounts(listRecordedShowIncome(entries.values(), userId));
+  return sumAmounts(listRecordedShowIncome(entries, userId));
 }
 
 /** Creates or updates the entry `values.id` in `entries`. An `amountCents` of 0 removes it. */

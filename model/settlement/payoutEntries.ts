@@ -1,5 +1,6 @@
 import { getZonedIsoDate } from '../common/zonedTime';
 import type { Payout } from '../lineup/payout';
+import type { MoneyEntry } from '../money/moneyEntry';
 import type { Show } from '../shows/show';
 import {
   isEntryOverridden,
@@ -46,9 +47,24 @@ function writeExpense(entries: EntryMap, show: Show, payout: Payout): number {
   return amountCents;
 }
 
+/** Returns the show income that `userId` recorded, less the part already deducted from paid `payouts`. */
+export function getUnmatchedIncomeCents(
+  entries: Iterable<MoneyEntry>,
+  payouts: readonly Payout[],
+  userId: string,
+): number {
+  const deductedCents = payouts
+    .filter(payout => payout.payeeUserId === userId && payout.status === 'paid')
+    .reduce(
+      (total, payout) => total + payout.amountCents - payout.bookedIncomeCents,
+      0,
+    );
+  return Math.max(0, sumRecordedShowIncome(entries, userId) - deductedCents);
+}
+
 /**
  * Writes the payee's income, less the show income that they recorded themselves and that
- * `earlierPayouts` have not absorbed. Returns the payout's new `bookedIncomeCents`.
+ * `earlierPayouts` have not deducted. Returns the payout's new `bookedIncomeCents`.
  */
 function writeIncome(
   entries: EntryMap,
@@ -64,19 +80,10 @@ function writeIncome(
   ) {
     return payout.bookedIncomeCents;
   }
-  const absorbedCents = earlierPayouts
-    .filter(
-      earlier =>
-        earlier.payeeUserId === payeeUserId && earlier.status === 'paid',
-    )
-    .reduce(
-      (total, earlier) =>
-        total + earlier.amountCents - earlier.bookedIncomeCents,
-      0,
-    );
-  const recordedCents = Math.max(
-    0,
-    sumRecordedShowIncome(entries, payeeUserId) - absorbedCents,
+  const recordedCents = getUnmatchedIncomeCents(
+    entries.values(),
+    earlierPayouts,
+    payeeUserId,
   );
   const amountCents = Math.max(0, getPaidCents(payout) - recordedCents);
   writeGeneratedEntry(entries, show, {

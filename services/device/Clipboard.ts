@@ -1,2 +1,3 @@
-// SKELETON
-export interface Clipboard {}
+export interface Clipboard {
+  copyText(text: string): void;
+}
