@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { splitClockTime, type ClockTime } from '../model/common/clockTime';
-import { getLocalNoon, type IsoDate } from '../model/common/isoDate';
+import { getLocalNoon, MINUTE_MS, type IsoDate } from '../model/common/isoDate';
 
 /** Formats `date` with a date-fns `pattern`. */
 export function formatIsoDate(date: IsoDate, pattern: string): string {
@@ -31,4 +32,12 @@ export function formatMonth(month: string): string {
 export function formatClockTime(time: ClockTime): string {
   const { hour } = splitClockTime(time);
   return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** Returns `5 minutes ago` for the ISO 8601 instant `isoTime`. */
+export function formatAge(isoTime: string, now: number): string {
+  const time = Date.parse(isoTime);
+  return now - time < MINUTE_MS
+    ? 'Just now'
+    : formatDistanceStrict(time, now, { addSuffix: true });
 }

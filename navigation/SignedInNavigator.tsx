@@ -13,6 +13,7 @@ import { ContactEditScreen } from '../screens/directory/ContactEditScreen';
 import { DirectoryScreen } from '../screens/directory/DirectoryScreen';
 import { VenueEditScreen } from '../screens/directory/VenueEditScreen';
 import { EntryEditScreen } from '../screens/money/edit/EntryEditScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { ShowDetailScreen } from '../screens/shows/detail/ShowDetailScreen';
 import { ShowEditScreen } from '../screens/shows/edit/ShowEditScreen';
 import { ShowsScreen } from '../screens/shows/ShowsScreen';
@@ -49,6 +50,7 @@ export function SignedInNavigator(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Shows" component={ShowsScreen} />
       <Stack.Screen name="ShowDetail" component={ShowDetailScreen} />
       <Stack.Screen name="ShowEdit" component={ShowEditScreen} />

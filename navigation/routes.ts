@@ -39,6 +39,7 @@ export type StackRoutes = ImportRoutes &
     Settings: undefined;
     Profile: undefined;
     RejectedChanges: undefined;
+    Notifications: undefined;
 
     Shows: undefined;
     ShowDetail: { showId: string };

@@ -6,6 +6,7 @@ import { MAX_PUSH_MUTATION_COUNT } from '../../model/sync/protocol';
 import { createAccount } from '../../server/auth/accounts';
 import type { ServerContext } from '../../server/ServerContext';
 import { pushMutations } from '../../server/sync/pushMutations';
+import { pruneNotifications } from './pruneNotifications';
 import { seedBandShows } from './seedBandShows';
 import type { SeedContext } from './SeedContext';
 import { seedEverydayMoney } from './seedEverydayMoney';
@@ -102,4 +103,5 @@ export async function seedDatabase(server: ServerContext): Promise<void> {
   for (const runSeedStep of SEED_STEPS) {
     await runSeedStep(context);
   }
+  await pruneNotifications(context);
 }

@@ -6,6 +6,7 @@ import { ActionBar } from '../../components/layout/ActionBar';
 import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { NotificationsButton } from '../notifications/NotificationsButton';
 import { OwedTotals } from '../payouts/OwedTotals';
 import { NextShows } from './NextShows';
 
@@ -13,7 +14,7 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
-      <HeaderPanel title="Gigtill" left={null}>
+      <HeaderPanel title="Gigtill" left={<NotificationsButton />}>
         <OwedTotals />
       </HeaderPanel>
       <ScrollContent>

@@ -8,6 +8,22 @@ interface NotificationRequest extends NotificationContent {
   groupKey?: string;
 }
 
+function getGroupedId(userId: string, groupKey: string): string {
+  return `notification:${userId}:${groupKey}`;
+}
+
+export async function hasUnreadNotification(
+  transaction: RecordTransaction,
+  userId: string,
+  groupKey: string,
+): Promise<boolean> {
+  const notification = await transaction.findRecord(
+    'notification',
+    getGroupedId(userId, groupKey),
+  );
+  return notification?.read === false;
+}
+
 /** Notifies `userIds`, except the user who causes the transaction. Null ids are ignored. */
 export async function createNotifications(
   transaction: RecordTransaction,
@@ -18,7 +34,7 @@ export async function createNotifications(
   const recipients = listDistinct(userIds)
     .filter(userId => userId !== actorId)
     .map(ownerId => ({
-      id: groupKey ? `notification:${ownerId}:${groupKey}` : randomUUID(),
+      id: groupKey ? getGroupedId(ownerId, groupKey) : randomUUID(),
       ownerId,
     }));
   if (groupKey) {

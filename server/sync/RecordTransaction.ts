@@ -146,6 +146,10 @@ export class RecordTransaction {
     );
   }
 
+  listLockedShowIds(): string[] {
+    return [...this.lockedShows.keys()];
+  }
+
   /** Returns every locked show, changed or not. */
   listShowChanges(): ShowChange[] {
     return [...this.lockedShows].map(([showId, before]) => ({

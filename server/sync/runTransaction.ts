@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { settleShow } from '../../model/settlement/settleShow';
 import { isDeadlock, isUniqueViolation } from '../database/errorCodes';
+import { deliverNotifications } from '../notifications/deliverNotifications';
 import { getUserRoom } from '../realtime/rooms';
 import type { ServerContext } from '../ServerContext';
+import { SHOW_LISTENERS } from '../shows/showListeners';
 import { listPublications } from './listPublications';
 import { RecordTransaction } from './RecordTransaction';
 import { writeSyncRecords } from './writeSyncRecords';
@@ -34,8 +36,13 @@ function commitWork<Result>(
       context.getNow(),
     );
     const result = await work(transaction);
-    for (const { showId } of transaction.listShowChanges()) {
+    for (const showId of transaction.listLockedShowIds()) {
       settleShow(transaction.records, showId, transaction.now);
+    }
+    for (const change of transaction.listShowChanges()) {
+      for (const listener of SHOW_LISTENERS) {
+        await listener(transaction, change);
+      }
     }
     await transaction.writeEdits();
     const recipientIds = await writeSyncRecords(
@@ -75,7 +82,7 @@ export async function runTransaction<Result>(
   actorId: string | null,
   work: Work<Result>,
 ): Promise<Result> {
-  const { result, recipientIds } = await commitWithRetries(
+  const { result, transaction, recipientIds } = await commitWithRetries(
     context,
     actorId,
     work,
@@ -84,5 +91,6 @@ export async function runTransaction<Result>(
   if (recipientIds.length > 0) {
     context.sockets.to(recipientIds.map(getUserRoom)).emit('sync:changed');
   }
+  deliverNotifications(context, transaction.records);
   return result;
 }

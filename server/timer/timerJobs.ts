@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { deleteExpiredSessions } from '../auth/sessions';
+import { deleteOldNotifications } from '../notifications/deleteOldNotifications';
 import type { ServerContext } from '../ServerContext';
 import { completeDueShows } from '../shows/completeDueShows';
 
@@ -9,6 +10,7 @@ const INTERVAL_MS = 30_000;
 const TIMER_JOBS: Record<string, (context: ServerContext) => Promise<void>> = {
   completeDueShows,
   deleteExpiredSessions,
+  deleteOldNotifications,
   deleteExpiredRateLimits: context => context.rateLimiter.deleteExpiredCounts(),
 };
 

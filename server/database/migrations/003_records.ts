@@ -183,4 +183,5 @@ CREATE TABLE notifications (${RECORD_COLUMNS},
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON notifications (owner_id, ref_id);
+CREATE INDEX ON notifications (created_at) WHERE read AND deleted_at IS NULL;
 `;
