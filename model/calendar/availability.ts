@@ -15,3 +15,12 @@ export type Availability = OwnedRecord &
 export function getAvailabilityId(userId: string, date: IsoDate): string {
   return `availability:${userId}:${date}`;
 }
+
+export type AvailabilityState = Availability['state'];
+
+/** What a connection may know of a user's day. A day that is neither marked nor booked has none. */
+export interface SharedAvailability {
+  userId: string;
+  date: IsoDate;
+  state: AvailabilityState;
+}
