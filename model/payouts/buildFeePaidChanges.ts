@@ -19,9 +19,25 @@ function listFeeEntries(tables: FeeTables, showId: string): MoneyEntry[] {
     );
 }
 
+/** Returns `awaited` while any part of a show's fee or its invoice is unpaid, and `none` if nothing is booked. */
+export function getFeeStatus(
+  tables: FeeTables,
+  showId: string,
+): 'none' | 'awaited' | 'received' {
+  const entries = listFeeEntries(tables, showId);
+  const invoice = selectIssuedInvoice(tables.invoice.listByShow(showId));
+  if (
+    invoice?.status === 'sent' ||
+    entries.some(entry => entry.isAwaitingPayment)
+  ) {
+    return 'awaited';
+  }
+  return entries.length > 0 ? 'received' : 'none';
+}
+
 /** `amountCents` is sent so that a concurrent change of fee cannot alter what was received. */
-export function buildEntryPaidChange(
-  { id, amountCents }: Pick<MoneyEntry, 'id' | 'amountCents'>,
+function buildReceivedChange(
+  { id, amountCents }: MoneyEntry,
   paidDate: IsoDate,
 ): Change {
   return buildUpsert('moneyEntry', id, {
@@ -61,14 +77,26 @@ export function buildFeePaidChanges(
   );
   const invoice = selectIssuedInvoice(tables.invoice.listByShow(showId));
   if (invoice?.status !== 'sent') {
-    return awaitedEntries.map(entry => buildEntryPaidChange(entry, paidDate));
+    return awaitedEntries.map(entry => buildReceivedChange(entry, paidDate));
   }
   return [
     buildUpsert('invoice', invoice.id, { status: 'paid', paidDate }),
     ...awaitedEntries
       .filter(entry => !entry.isGenerated)
-      .map(entry => buildEntryPaidChange(entry, paidDate)),
+      .map(entry => buildReceivedChange(entry, paidDate)),
   ];
+}
+
+/** Returns the changes that record the awaited `entry`, and its invoice if any, as paid on `paidDate`. */
+export function buildEntryPaidChanges(
+  tables: FeeTables,
+  entry: MoneyEntry,
+  paidDate: IsoDate,
+): Change[] {
+  const invoice = findEntryInvoice(tables.invoice, entry);
+  return invoice
+    ? buildFeePaidChanges(tables, invoice.showId, paidDate)
+    : [buildReceivedChange(entry, paidDate)];
 }
 
 export function buildInvoiceUnpaidChange(invoice: Invoice): Change {

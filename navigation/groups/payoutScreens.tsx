@@ -1,4 +1,6 @@
-// SKELETON
+import { OwedToYouScreen } from '../../screens/payouts/OwedToYouScreen';
+import { PayoutsScreen } from '../../screens/payouts/PayoutsScreen';
+import { YouOweScreen } from '../../screens/payouts/YouOweScreen';
 import { Stack } from '../Stack';
 
 export type PayoutRoutes = {
@@ -7,4 +9,10 @@ export type PayoutRoutes = {
   YouOwe: undefined;
 };
 
-export const PAYOUT_SCREENS = <Stack.Group>{null}</Stack.Group>;
+export const PAYOUT_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="Payouts" component={PayoutsScreen} />
+    <Stack.Screen name="OwedToYou" component={OwedToYouScreen} />
+    <Stack.Screen name="YouOwe" component={YouOweScreen} />
+  </Stack.Group>
+);

@@ -10,6 +10,7 @@ import { useTable } from '../../contexts/AccountContext';
 import { useRecordEditor } from '../../contexts/editing/useRecordEditor';
 import type { ContactFields } from '../../model/directory/contact';
 import type { ScreenProps } from '../../navigation/routes';
+import { PayHandleFields } from '../payouts/PayHandleFields';
 import { ContactActions } from './ContactActions';
 
 const EMPTY_CONTACT: ContactFields = {
@@ -71,6 +72,7 @@ export function ContactEditScreen({
         {...editor.bindField('email')}
       />
       {editor.record && <ContactActions contact={editor.record} />}
+      <PayHandleFields {...editor.bindField('payHandles')} />
     </RecordEditorScreen>
   );
 }

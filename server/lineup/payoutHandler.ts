@@ -20,6 +20,11 @@ export const payoutHandler: RecordHandler<Payout> = {
       'Nothing is owed to that musician for this show any more.',
     );
     assertImmutable(upsert, 'showId', 'payeeMemberId');
+    // Only a device that has not received the payment yet starts it again.
+    assertAllowed(
+      previous.status !== 'paid' || next.status !== 'pending',
+      `${previous.payeeName} was already marked as paid for this show.`,
+    );
     if (next.amountCents !== previous.amountCents) {
       assertAllowed(
         previous.status !== 'paid',

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/inputs/Button';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
+import { Caption } from '../../../components/text';
+import { PayHandleFields } from '../../payouts/PayHandleFields';
 import { ProfileFields } from './ProfileFields';
 import { useProfileEditor } from './useProfileEditor';
 
@@ -22,6 +24,10 @@ export function ProfileScreen(): ReactElement {
       }
     >
       <ProfileFields editor={editor} />
+      <PayHandleFields {...editor.bindField('payHandles')} />
+      <Caption>
+        Only someone who pays you for a show that you confirmed sees these two.
+      </Caption>
     </EditorScreen>
   );
 }

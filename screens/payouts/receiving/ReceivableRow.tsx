@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { ExpandableRow } from '../../../components/lists/ExpandableRow';
+import { Stack } from '../../../components/layout/containers';
+import { Body } from '../../../components/text';
+import { useAccount, useTables } from '../../../contexts/AccountContext';
+import { useToday } from '../../../contexts/useNow';
+import { useSaveChanges } from '../../../contexts/useSaveChanges';
+import { formatCents } from '../../../formatters/money';
+import { describePayout } from '../../../formatters/payouts';
+import { formatShowDate } from '../../../formatters/shows';
+import { joinDetails } from '../../../formatters/text';
+import { buildEntryPaidChanges } from '../../../model/payouts/buildFeePaidChanges';
+import type { Receivable } from '../../../model/payouts/receivables';
+import { MarkPaidButton } from '../MarkPaidButton';
+import { OpenShowButton } from '../OpenShowButton';
+import { STATUS_APPEARANCES } from '../statusAppearances';
+import { MarkReceivedButton } from './MarkReceivedButton';
+
+interface Props {
+  receivable: Receivable;
+}
+
+function ReceivableDetails({ receivable }: Props): ReactElement | undefined {
+  const { id, source, showId, amountCents } = receivable;
+  const { userId } = useAccount();
+  const saveChanges = useSaveChanges();
+  const tables = useTables('show', 'payout', 'invoice', 'moneyEntry');
+
+  switch (source) {
+    case 'payout': {
+      const payout = tables.payout.getById(id);
+      return payout && <Body>{describePayout(payout, userId)}</Body>;
+    }
+    case 'venuePay': {
+      const show = tables.show.getById(showId);
+      return (
+        show && (
+          <MarkReceivedButton
+            show={show}
+            venuePay={{ entryId: id, amountCents }}
+          />
+        )
+      );
+    }
+    case 'entry': {
+      const entry = tables.moneyEntry.getById(id);
+      return (
+        entry && (
+          <MarkPaidButton
+            variant="primary"
+            summary="It counts as income on the date that you were paid."
+            onConfirm={paidDate =>
+              saveChanges(buildEntryPaidChanges(tables, entry, paidDate))
+            }
+          />
+        )
+      );
+    }
+  }
+}
+
+export function ReceivableRow({ receivable }: Props): ReactElement {
+  const { description, payerName, date, amountCents, showId } = receivable;
+  const today = useToday();
+  const status = STATUS_APPEARANCES[receivable.status];
+  const title = description || payerName || 'Income';
+  return (
+    <ExpandableRow
+      icon={status.icon}
+      iconColor={status.color}
+      title={title}
+      subtitle={joinDetails(
+        status.label,
+        payerName !== title && payerName,
+        formatShowDate(date, today),
+      )}
+      value={formatCents(amountCents)}
+    >
+      <Stack>
+        <ReceivableDetails receivable={receivable} />
+        <OpenShowButton showId={showId} />
+      </Stack>
+    </ExpandableRow>
+  );
+}
