@@ -42,11 +42,14 @@ async function runStatement(
   }
 }
 
-function createDatabase(databaseUrl: string): Promise<void> {
+function createDatabase(
+  databaseUrl: string,
+  templateName = 'template0',
+): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
   return runStatement(
     replaceDatabaseName(databaseUrl, 'postgres'),
-    `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`,
+    `CREATE DATABASE ${name} TEMPLATE ${escapeIdentifier(templateName)} ENCODING 'UTF8'`,
   );
 }
 
@@ -67,13 +70,15 @@ export async function createDatabaseIfMissing(
   }
 }
 
-/** Creates an empty database on the development PostgreSQL server, and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Creates a database on the development server, empty or as a copy of `sourceUrl`, and returns its URL. */
+export async function createTemporaryDatabase(
+  sourceUrl?: string,
+): Promise<string> {
   const databaseUrl = replaceDatabaseName(
     getDevDatabaseUrl(),
     `gigtill_tmp_${randomUUID().replace(/-/g, '')}`,
   );
-  await createDatabase(databaseUrl);
+  await createDatabase(databaseUrl, sourceUrl && getDatabaseName(sourceUrl));
   return databaseUrl;
 }
 

@@ -1,4 +1,4 @@
-import { buildRecoveryChanges } from '../../model/sync/buildRecoveryChanges';
+import { buildRecoveryChanges } from '../../model/sync/recovery/buildRecoveryChanges';
 import {
   MAX_PUSH_MUTATION_COUNT,
   type Mutation,

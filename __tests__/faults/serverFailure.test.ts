@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { startServerProcess } from '../../dev/benchmarks/serverProcess';
+import { buildNewEntry } from '../support/changes';
+import { openSyncedDevice } from '../support/testDevice';
+import { setUpTestServer } from '../support/testServer';
+import { signUpUser } from '../support/testUser';
+import { waitUntil } from '../support/waitUntil';
+
+const server = setUpTestServer();
+let serverProcess;
+
+beforeEach(async () => {
+  serverProcess = await startServerProcess(
+    server.context.configuration.databaseUrl,
+  );
+});
+afterEach(() => serverProcess.stop());
+
+/** Interrupts a push of 100 entries with `injectFault`, after their rows are written and before commit. */
+async function interruptPush(injectFault) {
+  // The production process uses the real clock.
+  const target = {
+    url: serverProcess.url,
+    clock: { ...server.clock, getNow: Date.now },
+  };
+  const theo = await signUpUser(target, 'Theo');
+  const phone = await openSyncedDevice(target, theo);
+  await phone.saveChanges(
+    ...Array.from({ length: 100 }, () => buildNewEntry()),
+  );
+
+  const { database } = server.context;
+  await database.transaction().execute(async lockHolder => {
+    await sql`SELECT 1 FROM sync_counters WHERE user_id = ${theo.userId} FOR UPDATE`.execute(
+      lockHolder,
+    );
+    const failedSync = phone.runSync().catch(() => undefined);
+    const blockedQuery = sql`SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+    await waitUntil(
+      async () => (await blockedQuery.execute(database)).rows.length > 0,
+    );
+    await injectFault(blockedQuery);
+    await failedSync;
+  });
+  return phone;
+}
+
+test('a push to a server that is killed is applied once by another instance', async () => {
+  const phone = await interruptPush(() => serverProcess.stop('SIGKILL'));
+  expect(phone.getState().unsentCount).toBe(100);
+
+  phone.httpClient.defaults.baseURL = server.url;
+  await phone.runSync();
+
+  expect([
+    phone.getState().unsentCount,
+    phone.listRecords('moneyEntry').length,
+  ]).toEqual([0, 100]);
+});
+
+test('a push whose database connection is lost is applied once on retry', async () => {
+  const phone = await interruptPush(blockedQuery =>
+    sql`SELECT pg_terminate_backend(pid) FROM (${blockedQuery}) AS blocked`.execute(
+      server.context.database,
+    ),
+  );
+  expect(phone.getState().unsentCount).toBe(100);
+
+  await phone.runSync();
+
+  expect([
+    phone.getState().unsentCount,
+    phone.listRecords('moneyEntry').length,
+  ]).toEqual([0, 100]);
+});
