@@ -4,6 +4,7 @@ import { readConfiguration } from '../server/configuration';
 import { createLogger } from '../server/logger';
 import { startServer } from '../server/startServer';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './databases';
+import { createFakeMailer } from './fakes/fakeMailer';
 import { seedDatabase } from './seed/seedDatabase';
 import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins';
 
@@ -19,6 +20,9 @@ async function runDevelopment(): Promise<void> {
   const server = await startServer(configuration, {
     logger: createLogger(configuration.logLevel),
     getNow: Date.now,
+    mailer: createFakeMailer(({ to, subject, text }) =>
+      console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
+    ),
   });
   await seedDatabase(server.context);
 

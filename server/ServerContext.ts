@@ -3,12 +3,15 @@ import type { Server as SocketServer } from 'socket.io';
 import type { Configuration } from './configuration';
 import type { Database } from './database/tables';
 import type { RateLimiter } from './http/rateLimiter';
+import type { Mailer } from './mail/Mailer';
 
 /** What an entry point hands to the server. */
 export interface ServerDependencies {
   logger: Logger;
   /** Returns epoch milliseconds. */
   getNow(): number;
+  /** Null when mail is not configured. */
+  mailer: Mailer | null;
 }
 
 /** What routes, socket handlers and timer jobs work with. */
@@ -17,4 +20,6 @@ export interface ServerContext extends ServerDependencies {
   database: Database;
   sockets: SocketServer;
   rateLimiter: RateLimiter;
+  /** Returns the origin for links. It never comes from a request's `Host` header. */
+  getPublicUrl(): string;
 }

@@ -15,7 +15,31 @@ const environmentSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(10).default(0),
+  PUBLIC_URL: z
+    .string()
+    .regex(
+      /^https?:\/\/[^\s/?#]+\/?$/,
+      'Expected an origin with no path, such as https://gigtill.example.com',
+    )
+    .transform(url => url.replace(/\/$/, ''))
+    .optional(),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: 'Expected an address such as smtps://user:password@host',
+    })
+    .optional(),
+  MAIL_FROM: z
+    .string()
+    .includes('@', 'Expected a sender such as Gigtill <mail@example.com>')
+    .default('Gigtill <gigtill@localhost>'),
 });
+
+export interface SmtpSettings {
+  url: string;
+  /** The `From` header of every mail. */
+  from: string;
+}
 
 export interface Configuration {
   databaseUrl: string;
@@ -24,6 +48,9 @@ export interface Configuration {
   logLevel: string;
   /** The number of reverse proxies whose `X-Forwarded-For` entry is trusted. */
   trustedProxyCount: number;
+  /** The origin of the links that users send. Null means the address that the server listens on. */
+  publicUrl: string | null;
+  smtp: SmtpSettings | null;
 }
 
 /** Validates `environment` against `schema`. A variable set to the empty string counts as unset. */
@@ -48,11 +75,14 @@ export function readConfiguration(
   environment: NodeJS.ProcessEnv,
 ): Configuration {
   const variables = parseEnvironment(environmentSchema, environment);
+  const { SMTP_URL: url, MAIL_FROM: from } = variables;
   return {
     databaseUrl: variables.DATABASE_URL,
     host: variables.HOST,
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    publicUrl: variables.PUBLIC_URL ?? null,
+    smtp: url ? { url, from } : null,
   };
 }

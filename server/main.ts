@@ -1,5 +1,6 @@
 import { readConfiguration } from './configuration';
 import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/smtpMailer';
 import { startServer } from './startServer';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
@@ -7,7 +8,11 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 async function runServer(): Promise<void> {
   const configuration = readConfiguration(process.env);
   const logger = createLogger(configuration.logLevel);
-  const server = await startServer(configuration, { logger, getNow: Date.now });
+  const server = await startServer(configuration, {
+    logger,
+    getNow: Date.now,
+    mailer: configuration.smtp && createSmtpMailer(configuration.smtp),
+  });
   logger.info({ url: server.url }, 'Server listening');
 
   const handleSignal = async (signal: string): Promise<void> => {

@@ -32,6 +32,7 @@ export async function startServer(
     database,
     sockets: createSocketServer(pool, dependencies.logger),
     rateLimiter: createRateLimiter(pool),
+    getPublicUrl: () => configuration.publicUrl ?? url,
   };
   const httpServer = createServer(createApp(context));
   context.sockets.attach(httpServer);
@@ -43,8 +44,9 @@ export async function startServer(
   const stopTimer = startTimer(context);
 
   const { port } = httpServer.address() as AddressInfo;
+  const url = `http://${configuration.host}:${port}`;
   return {
-    url: `http://${configuration.host}:${port}`,
+    url,
     context,
     async stop() {
       await stopTimer();

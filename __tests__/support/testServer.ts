@@ -2,6 +2,7 @@ import {
   createTemporaryDatabase,
   dropTemporaryDatabase,
 } from '../../dev/databases';
+import { createFakeMailer } from '../../dev/fakes/fakeMailer';
 import { readConfiguration } from '../../server/configuration';
 import { createLogger } from '../../server/logger';
 import type { ServerDependencies } from '../../server/ServerContext';
@@ -15,6 +16,7 @@ export function setUpTestServer(
   dependencies: Partial<ServerDependencies> = {},
 ) {
   const clock = createTestClock();
+  const mailer = createFakeMailer();
   const instances: RunningServer[] = [];
   let databaseUrl: string;
 
@@ -27,6 +29,7 @@ export function setUpTestServer(
     const instance = await startServer(configuration, {
       logger: createLogger('error'),
       getNow: clock.getNow,
+      mailer,
       ...dependencies,
     });
     instances.push(instance);
@@ -47,6 +50,7 @@ export function setUpTestServer(
 
   return {
     clock,
+    mailer,
     startInstance,
     get url() {
       return instances[0].url;

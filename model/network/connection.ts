@@ -10,8 +10,18 @@ export const connectionFieldsSchema = z.object({
   status: z.enum(['pending', 'accepted', 'declined']).default('pending'),
 });
 
+/** These are absent until the server has stored the request. */
+interface ConnectionComputedFields {
+  /** Equal to `ownerId`. */
+  fromUserId?: string;
+  /** ISO 8601 instant. */
+  createdAt?: string;
+}
+
 /** `ownerId` is the user who asked to connect. Both users receive the record. */
-export type Connection = OwnedRecord & z.output<typeof connectionFieldsSchema>;
+export type Connection = OwnedRecord &
+  z.output<typeof connectionFieldsSchema> &
+  ConnectionComputedFields;
 
 export function getOtherUserId(connection: Connection, userId: string): string {
   return connection.ownerId === userId

@@ -4,11 +4,21 @@ import type {
   Credentials,
 } from '../../model/account/credentials';
 import { userFieldsSchema } from '../../model/account/user';
+import { linkContacts } from '../directory/contactLinks';
 import { HttpError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
 import { startTrial } from '../subscription/subscriptions';
+import type { RecordTransaction } from '../sync/RecordTransaction';
 import { runTransaction } from '../sync/runTransaction';
 import { hashPassword, verifyPassword } from './passwords';
+
+function publishAccount(
+  transaction: RecordTransaction,
+  account: AccountDetails,
+): void {
+  const { id } = account;
+  transaction.publishRecord({ userId: id, type: 'account', id, data: account });
+}
 
 /** Creates an account with an empty profile and a trial, and returns its user id. */
 export async function createAccount(
@@ -41,12 +51,7 @@ export async function createAccount(
       .insertInto('syncCounters')
       .values({ userId: id, version: 0 })
       .execute();
-    transaction.publishRecord({
-      userId: id,
-      type: 'account',
-      id,
-      data: account,
-    });
+    publishAccount(transaction, account);
     transaction.records.putRecord('user', {
       id,
       ownerId: id,
@@ -56,6 +61,24 @@ export async function createAccount(
     await startTrial(transaction, id);
   });
   return id;
+}
+
+/** Records that `userId` owns their email address, and links the contacts that have it. */
+export function markEmailVerified(
+  context: ServerContext,
+  userId: string,
+): Promise<void> {
+  // There is no actor, so the user is notified of the invitations that were waiting for them.
+  return runTransaction(context, null, async transaction => {
+    const account = await transaction.database
+      .updateTable('accounts')
+      .set({ isEmailVerified: true })
+      .where('id', '=', userId)
+      .returning(['id', 'email', 'isEmailVerified'])
+      .executeTakeFirstOrThrow();
+    publishAccount(transaction, account);
+    await linkContacts(transaction, account);
+  });
 }
 
 /** Returns the user id that `credentials` belong to, or throws a 401. */

@@ -1,7 +1,9 @@
 import type { User } from '../../model/account/user';
 import { isDeepEqual } from '../../model/common/comparison';
+import { buildMusician } from '../../model/network/musician';
 import { MutationError } from '../../model/sync/MutationError';
 import { renameBandMembers } from '../bands/renameBandMembers';
+import { loadConnections, publishMusician } from '../network/connections';
 import { loadReferringRecords } from '../sync/loadReferringRecords';
 import { assertAllowed, type RecordHandler } from '../sync/RecordHandler';
 
@@ -31,8 +33,16 @@ export const userHandler: RecordHandler<User> = {
   },
 
   async handleWrite({ transaction, previous, next }) {
-    if (previous && next && previous.name !== next.name) {
+    if (!previous || !next) {
+      return;
+    }
+    if (previous.name !== next.name) {
       await renameBandMembers(transaction, next);
+    }
+    if (!isDeepEqual(buildMusician(previous), buildMusician(next))) {
+      for (const connection of await loadConnections(transaction, [next.id])) {
+        publishMusician(transaction, next, connection);
+      }
     }
   },
 };

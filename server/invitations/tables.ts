@@ -1,2 +1,3 @@
-// SKELETON
-export interface InvitationTables {}
+export interface InvitationTables {
+  invitations: { codeHash: string; memberId: string; expiresAt: string };
+}

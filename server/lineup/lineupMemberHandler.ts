@@ -5,6 +5,12 @@ import {
   type LineupStatus,
 } from '../../model/lineup/lineupMember';
 import { MutationError } from '../../model/sync/MutationError';
+import { findInviteeId, hasPayment } from '../invitations/contactSlots';
+import { revokeInvitationCodes } from '../invitations/invitationCodes';
+import {
+  findReachableUser,
+  UNREACHABLE_MESSAGE,
+} from '../network/findReachableUser';
 import { requireParentShow } from '../shows/showAccess';
 import {
   assertAllowed,
@@ -72,11 +78,42 @@ function assertLeaderTransition({ userId, previous, next }: SlotUpsert): void {
   );
 }
 
-async function authorizeLeader(upsert: SlotUpsert): Promise<void> {
+/** Returns the slot to store. Adding a contact who is on Gigtill invites their account. */
+async function authorizeLeader(upsert: SlotUpsert): Promise<LineupMember> {
+  const { transaction, previous, next } = upsert;
   await authorizeReference(upsert, 'contactId', 'contact');
   if (hasChangedField(upsert, 'status')) {
     assertLeaderTransition(upsert);
   }
+  const isAddition = !previous || !isActiveMember(previous);
+  const inviteeId = isAddition && (await findInviteeId(transaction, next));
+  return inviteeId ? { ...next, userId: inviteeId, status: 'invited' } : next;
+}
+
+/** A block stops invitations, requests and their acceptance. Existing slots can still be edited and ended. */
+async function assertUserAvailable(
+  upsert: SlotUpsert,
+  leaderId: string,
+): Promise<void> {
+  const { transaction, previous, next } = upsert;
+  if (next.userId === null) {
+    return;
+  }
+  const isEnding =
+    previous && (next.status === 'declined' || next.status === 'removed');
+  const user =
+    hasChangedField(upsert, 'status') && !isEnding
+      ? await findReachableUser(transaction, leaderId, next.userId)
+      : await transaction.findRecord('user', next.userId);
+  assertAllowed(user, UNREACHABLE_MESSAGE);
+}
+
+/** A device that has not yet pulled the user of a contact's slot still sends `userId: null`. */
+function keepAttachedUser(upsert: SlotUpsert): SlotUpsert {
+  const { previous, next } = upsert;
+  return previous?.contactId && next.userId === null
+    ? { ...upsert, next: { ...next, userId: previous.userId } }
+    : upsert;
 }
 
 function assertLineupConsistent({ transaction, next }: SlotUpsert): void {
@@ -110,22 +147,18 @@ export const lineupMemberHandler: RecordHandler<LineupMember> = {
         next.id === getLineupMemberId(next.showId, personId),
     ),
 
-  async authorizeUpsert(upsert) {
-    const { transaction, userId, next } = upsert;
+  async authorizeUpsert(sentUpsert) {
+    const upsert = keepAttachedUser(sentUpsert);
     const show = requireParentShow(upsert);
     assertImmutable(upsert, 'userId', 'contactId');
-    if (show.ownerId === userId) {
-      await authorizeLeader(upsert);
+    let { next } = upsert;
+    if (show.ownerId === upsert.userId) {
+      next = await authorizeLeader(upsert);
     } else {
       authorizeMusician(upsert);
     }
-    if (next.userId !== null) {
-      assertAllowed(
-        await transaction.findRecord('user', next.userId),
-        'That musician isn’t available.',
-      );
-    }
-    assertLineupConsistent(upsert);
+    await assertUserAvailable(upsert, show.ownerId);
+    assertLineupConsistent({ ...upsert, next });
     return next;
   },
 
@@ -134,16 +167,15 @@ export const lineupMemberHandler: RecordHandler<LineupMember> = {
       previous.ownerId === userId,
       'Only the show’s leader can change the lineup.',
     );
-    const hasPayment = transaction.records
-      .listByShow('payout', previous.showId)
-      .some(
-        payout =>
-          payout.status !== 'owed' &&
-          [payout.payeeMemberId, payout.payerMemberId].includes(previous.id),
-      );
     assertAllowed(
-      !hasPayment,
+      !hasPayment(transaction.records, previous),
       'A slot with a payment cannot be deleted. Set its status to removed.',
     );
+  },
+
+  async handleWrite({ transaction, previous, next }) {
+    if (previous && (!next || next.status === 'removed')) {
+      await revokeInvitationCodes(transaction, 'id', previous.id);
+    }
   },
 };

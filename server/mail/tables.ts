@@ -1,2 +1,9 @@
-// SKELETON
-export interface MailTables {}
+export interface MailTables {
+  emailCodes: {
+    userId: string;
+    purpose: string;
+    codeHash: string;
+    attemptCount: number;
+    expiresAt: string;
+  };
+}

@@ -1,0 +1,11 @@
+/** A plain-text message to one address. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has accepted `mail`. */
+  sendMail(mail: Mail): Promise<void>;
+}
