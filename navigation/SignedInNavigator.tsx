@@ -28,6 +28,13 @@ import { SONG_SCREENS } from './groups/songScreens';
 import { INVOICE_SCREENS } from './groups/invoiceScreens';
 import { TAX_SCREENS } from './groups/taxScreens';
 import { IMPORT_SCREENS } from './groups/importScreens';
+import { CHAT_SCREENS } from './groups/chatScreens';
+import { FILL_SCREENS } from './groups/fillScreens';
+import { GEAR_SCREENS } from './groups/gearScreens';
+import { SMART_ADD_SCREENS } from './groups/smartAddScreens';
+import { LEARN_SCREENS } from './groups/learnScreens';
+import { SUBSCRIPTION_SCREENS } from './groups/subscriptionScreens';
+import { ACCOUNT_SCREENS } from './groups/accountScreens';
 
 export function SignedInNavigator(): ReactElement {
   const user = useRecord('user', useAccount().userId);
@@ -67,6 +74,13 @@ export function SignedInNavigator(): ReactElement {
       {INVOICE_SCREENS}
       {TAX_SCREENS}
       {IMPORT_SCREENS}
+      {CHAT_SCREENS}
+      {FILL_SCREENS}
+      {GEAR_SCREENS}
+      {SMART_ADD_SCREENS}
+      {LEARN_SCREENS}
+      {SUBSCRIPTION_SCREENS}
+      {ACCOUNT_SCREENS}
     </Stack.Navigator>
   );
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Icon, type IconName } from '../components/Icon';
+import { useUnreadMessageCount } from '../contexts/chats/useUnreadMessageCount';
 import { MoreScreen } from '../screens/home/MoreScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
@@ -36,6 +37,7 @@ export function TabNavigator(): ReactElement {
   useInvitationLinks();
   useNotificationTaps();
   const { colors } = useTheme();
+  const unreadCount = useUnreadMessageCount();
   const insets = useSafeAreaInsets();
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
@@ -44,6 +46,7 @@ export function TabNavigator(): ReactElement {
     tabBarAllowFontScaling: false,
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.textSecondary,
+    tabBarBadgeStyle: { color: colors.textOnHighlight, fontWeight: '700' },
     tabBarLabelStyle: { fontSize: FONT_SIZES.tab },
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,
@@ -72,7 +75,10 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen
         name="Chats"
         component={ChatsScreen}
-        options={buildTabOptions('Chats', 'chat-outline')}
+        options={{
+          ...buildTabOptions('Chats', 'chat-outline'),
+          tabBarBadge: unreadCount || undefined,
+        }}
       />
       <Tabs.Screen
         name="More"

@@ -11,6 +11,13 @@ import type { SongRoutes } from './groups/songScreens';
 import type { InvoiceRoutes } from './groups/invoiceScreens';
 import type { TaxRoutes } from './groups/taxScreens';
 import type { ImportRoutes } from './groups/importScreens';
+import type { ChatRoutes } from './groups/chatScreens';
+import type { FillRoutes } from './groups/fillScreens';
+import type { GearRoutes } from './groups/gearScreens';
+import type { SmartAddRoutes } from './groups/smartAddScreens';
+import type { LearnRoutes } from './groups/learnScreens';
+import type { SubscriptionRoutes } from './groups/subscriptionScreens';
+import type { AccountRoutes } from './groups/accountScreens';
 
 export type TabRoutes = {
   Home: undefined;
@@ -21,7 +28,14 @@ export type TabRoutes = {
 };
 
 /** Every stack screen and its parameters. An editor without a record id creates a record. */
-export type StackRoutes = ImportRoutes &
+export type StackRoutes = AccountRoutes &
+  SubscriptionRoutes &
+  LearnRoutes &
+  SmartAddRoutes &
+  GearRoutes &
+  FillRoutes &
+  ChatRoutes &
+  ImportRoutes &
   TaxRoutes &
   InvoiceRoutes &
   SongRoutes &

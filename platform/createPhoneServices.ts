@@ -19,6 +19,10 @@ import { phoneLocalNotifications } from './phoneLocalNotifications';
 import { phonePhotos } from './phonePhotos';
 import { phoneFilePicker } from './phoneFilePicker';
 import { PhoneCamera } from './views/PhoneCamera';
+import { phonePush } from './phonePush';
+import { phoneBiometrics } from './phoneBiometrics';
+import { phoneBilling } from './phoneBilling';
+import { PhoneMap } from './views/PhoneMap';
 
 export function createPhoneServices(serverUrl: string): Services {
   const isForeground = createForegroundFlag();
@@ -41,9 +45,13 @@ export function createPhoneServices(serverUrl: string): Services {
     localNotifications: phoneLocalNotifications,
     photos: phonePhotos,
     filePicker: phoneFilePicker,
+    push: phonePush,
+    biometrics: phoneBiometrics,
+    billing: phoneBilling,
     views: {
       DateTimePicker: PhoneDateTimePicker,
       Camera: PhoneCamera,
+      Map: PhoneMap,
       SkeletonList: PhoneSkeletonList,
     },
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),

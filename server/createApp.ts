@@ -13,6 +13,14 @@ import { createInvitationRouter } from './invitations/invitationRouter';
 import { createAvailabilityRouter } from './calendar/availabilityRouter';
 import { createInvoiceRouter } from './invoices/invoiceRouter';
 import { createReceiptRouter } from './receipts/receiptRouter';
+import { createChatRouter } from './chats/chatRouter';
+import { createFillRequestRouter } from './fill/fillRequestRouter';
+import { createGearPostRouter } from './gear/gearPostRouter';
+import { createReportRouter } from './moderation/reportRouter';
+import { createAssistantRouter } from './assistant/assistantRouter';
+import { createSubscriptionRouter } from './subscription/subscriptionRouter';
+import { createAccountRouter } from './account/accountRouter';
+import { createLegalRouter } from './legal/legalRouter';
 
 export function createApp(context: ServerContext): Express {
   const app = express();
@@ -40,6 +48,14 @@ export function createApp(context: ServerContext): Express {
   app.use('/availability', createAvailabilityRouter(context));
   app.use('/invoices', createInvoiceRouter(context));
   app.use('/receipts', createReceiptRouter(context));
+  app.use('/chats', createChatRouter(context));
+  app.use('/fill-requests', createFillRequestRouter(context));
+  app.use('/gear-posts', createGearPostRouter(context));
+  app.use('/reports', createReportRouter(context));
+  app.use('/assistant', createAssistantRouter(context));
+  app.use('/subscription', createSubscriptionRouter(context));
+  app.use('/account', createAccountRouter(context));
+  app.use('/legal', createLegalRouter(context));
 
   app.use(rejectUnknownRoute, createErrorHandler(context.logger));
   return app;

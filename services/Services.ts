@@ -15,6 +15,9 @@ import type { Calendars } from './device/Calendars';
 import type { LocalNotifications } from './device/LocalNotifications';
 import type { Photos } from './device/Photos';
 import type { FilePicker } from './device/FilePicker';
+import type { Push } from './device/Push';
+import type { Biometrics } from './device/Biometrics';
+import type { Billing } from './device/Billing';
 
 /** The services that sync needs. */
 export interface SyncServices {
@@ -43,6 +46,9 @@ export interface Services extends SyncServices {
   localNotifications: LocalNotifications;
   photos: Photos;
   filePicker: FilePicker;
+  push: Push;
+  biometrics: Biometrics;
+  billing: Billing;
   views: NativeViews;
   hideLaunchScreen(): void;
 }

@@ -8,11 +8,17 @@ import {
 import { startCalendarSync, type CalendarSync } from './calendar/calendarSync';
 import { startReminders, type Reminders } from './calendar/reminders';
 import { startReceipts, type Receipts } from './receipts/receipts';
+import { startChats, type Chats } from './chats/chats';
+import { startPushDelivery, type PushDelivery } from './push/pushDelivery';
+import { startPurchases, type Purchases } from './subscription/purchases';
 
 interface AccountFeatures {
   calendarSync: CalendarSync;
   reminders: Reminders;
   receipts: Receipts;
+  purchases: Purchases;
+  pushDelivery: PushDelivery;
+  chats: Chats;
 }
 
 /** Everything that belongs to the signed-in user. */
@@ -32,6 +38,9 @@ export async function openAccount(
     calendarSync: startCalendarSync(services, connection),
     reminders: startReminders(services, connection),
     receipts: startReceipts(services, connection),
+    purchases: startPurchases(services, connection),
+    pushDelivery: startPushDelivery(services, connection),
+    chats: startChats(services, connection),
   };
   const resources: AccountResource[] = [connection, ...Object.values(features)];
 

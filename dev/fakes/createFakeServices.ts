@@ -25,12 +25,19 @@ import {
 import { createFakePhotos, type FakePhotos } from './fakePhotos';
 import { createFakeFilePicker, type FakeFilePicker } from './fakeFilePicker';
 import { FakeCamera } from './views/FakeCamera';
+import { createFakePush, type FakePush } from './fakePush';
+import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
+import { createFakeBilling, type FakeBilling } from './fakeBilling';
+import { FakeMap } from './views/FakeMap';
 
 export type FakeServices = Services &
   FakeSyncServices & {
     dialogs: FakeDialogs;
     links: FakeLinks;
     location: FakeLocation;
+    billing: FakeBilling;
+    biometrics: FakeBiometrics;
+    push: FakePush;
     filePicker: FakeFilePicker;
     photos: FakePhotos;
     localNotifications: FakeLocalNotifications;
@@ -57,9 +64,13 @@ export function createFakeServices(options: DeviceOptions): FakeServices {
     localNotifications: createFakeLocalNotifications(),
     photos: createFakePhotos(options),
     filePicker: createFakeFilePicker(),
+    push: createFakePush(),
+    biometrics: createFakeBiometrics(),
+    billing: createFakeBilling(options),
     views: {
       DateTimePicker: FakeDateTimePicker,
       Camera: FakeCamera,
+      Map: FakeMap,
       SkeletonList: FakeSkeletonList,
     },
     hideLaunchScreen: () => undefined,

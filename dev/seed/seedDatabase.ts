@@ -18,6 +18,9 @@ import { seedAvailability } from './seedAvailability';
 import { seedSetlists } from './seedSetlists';
 import { seedInvoices } from './seedInvoices';
 import { seedTax } from './seedTax';
+import { seedChats } from './seedChats';
+import { seedFillRequests } from './seedFillRequests';
+import { seedGearPosts } from './seedGearPosts';
 
 const SEED_STEPS = [
   seedBandShows,
@@ -29,6 +32,9 @@ const SEED_STEPS = [
   seedSetlists,
   seedInvoices,
   seedTax,
+  seedChats,
+  seedFillRequests,
+  seedGearPosts,
 ];
 
 async function pushChanges(

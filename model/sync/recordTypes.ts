@@ -58,12 +58,18 @@ import {
 } from '../invoices/invoiceSettings';
 import { taxSettingsFieldsSchema, type TaxSettings } from '../tax/taxSettings';
 import { taxPaymentFieldsSchema, type TaxPayment } from '../tax/taxPayment';
+import type { Chat } from '../chats/chat';
+import type { FillRequest } from '../fill/fillRequest';
+import type { GearPost } from '../gear/gearPost';
 
 /** Every synced record, by its `type` on the wire. */
 export interface RecordMap {
   account: AccountDetails;
   subscription: Subscription;
   musician: Musician;
+  chat: Chat;
+  fillRequest: FillRequest;
+  gearPost: GearPost;
   user: User;
   contact: Contact;
   venue: Venue;
@@ -123,7 +129,14 @@ export type EditableFields<Type extends EditableType> = z.output<
 export const EDITABLE_TYPES = Object.keys(EDITABLE_SCHEMAS) as EditableType[];
 
 /** The types that only the server writes. */
-const READ_ONLY_TYPES: RecordType[] = ['account', 'subscription', 'musician'];
+const READ_ONLY_TYPES: RecordType[] = [
+  'account',
+  'subscription',
+  'gearPost',
+  'fillRequest',
+  'chat',
+  'musician',
+];
 
 export const RECORD_TYPES: RecordType[] = [
   ...READ_ONLY_TYPES,

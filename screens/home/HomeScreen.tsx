@@ -6,15 +6,22 @@ import { ActionBar } from '../../components/layout/ActionBar';
 import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { AssistantButton } from '../assistant/AssistantButton';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { OwedTotals } from '../payouts/OwedTotals';
+import { SmartAddField } from '../smartAdd/SmartAddField';
 import { NextShows } from './NextShows';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
-      <HeaderPanel title="Gigtill" left={<NotificationsButton />}>
+      <HeaderPanel
+        title="Gigtill"
+        left={<NotificationsButton />}
+        right={<AssistantButton />}
+      >
+        <SmartAddField />
         <OwedTotals />
       </HeaderPanel>
       <ScrollContent>

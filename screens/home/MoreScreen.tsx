@@ -6,12 +6,13 @@ import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { LinkRow } from '../../components/lists/ListRow';
+import { AssistantButton } from '../assistant/AssistantButton';
 
 export function MoreScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
-      <HeaderPanel title="More" left={null} />
+      <HeaderPanel title="More" left={null} right={<AssistantButton />} />
       <ScrollContent>
         <SectionHeader title="Gigs" />
         <LinkRow
@@ -50,6 +51,17 @@ export function MoreScreen(): ReactElement {
           title="Enter an invitation"
           onPress={() => navigation.navigate('InvitationClaim', {})}
         />
+        <SectionHeader title="Nearby" />
+        <LinkRow
+          icon="bullhorn-outline"
+          title="Fill requests"
+          onPress={() => navigation.navigate('FillInbox')}
+        />
+        <LinkRow
+          icon="guitar-electric"
+          title="Gear Board"
+          onPress={() => navigation.navigate('GearBoard', {})}
+        />
         <SectionHeader title="Paperwork" />
         <LinkRow
           icon="file-document-outline"
@@ -67,6 +79,12 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('Import')}
         />
         <SectionHeader title="App" />
+        <LinkRow
+          icon="star-outline"
+          title="Subscription"
+          onPress={() => navigation.navigate('Subscription')}
+        />
+
         <LinkRow
           icon="cog-outline"
           title="Settings"

@@ -39,6 +39,15 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
           return navigation.navigate('Musicians');
         case 'bandInvitation':
           return navigation.navigate('Band', { bandId: refId });
+        case 'chatMessage':
+          return navigation.navigate('Chat', { chatId: refId });
+        case 'fillRequest':
+          return navigation.navigate('FillInbox');
+        case 'fillAnswer':
+          return navigation.navigate('FillRequest', { fillRequestId: refId });
+        case 'gearPost':
+        case 'gearReply':
+          return navigation.navigate('GearBoard', { gearPostId: refId });
       }
     },
     [navigation, recordStore],

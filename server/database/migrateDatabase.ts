@@ -8,6 +8,11 @@ import { BANDS_SQL } from './migrations/006_bands';
 import { INVOICES_SQL } from './migrations/007_invoices';
 import { RECEIPTS_SQL } from './migrations/008_receipts';
 import { TAX_SQL } from './migrations/009_tax';
+import { CHATS_SQL } from './migrations/010_chats';
+import { FILL_REQUESTS_SQL } from './migrations/011_fill_requests';
+import { GEAR_SQL } from './migrations/012_gear';
+import { REPORTS_SQL } from './migrations/013_reports';
+import { PURCHASES_SQL } from './migrations/014_purchases';
 import type { Database } from './tables';
 
 /** Applied in name order. A released migration is never edited: add the next one. */
@@ -21,6 +26,11 @@ const MIGRATION_SQL: Record<string, string> = {
   '007_invoices': INVOICES_SQL,
   '008_receipts': RECEIPTS_SQL,
   '009_tax': TAX_SQL,
+  '010_chats': CHATS_SQL,
+  '011_fill_requests': FILL_REQUESTS_SQL,
+  '012_gear': GEAR_SQL,
+  '013_reports': REPORTS_SQL,
+  '014_purchases': PURCHASES_SQL,
 };
 
 function createMigration(statements: string): Migration {

@@ -4,7 +4,7 @@ import { isDeadlock, isUniqueViolation } from '../database/errorCodes';
 import { deliverNotifications } from '../notifications/deliverNotifications';
 import { getUserRoom } from '../realtime/rooms';
 import type { ServerContext } from '../ServerContext';
-import { SHOW_LISTENERS } from '../shows/showListeners';
+import { handleShowChanges } from '../shows/handleShowChanges';
 import { listPublications } from './listPublications';
 import { RecordTransaction } from './RecordTransaction';
 import { writeSyncRecords } from './writeSyncRecords';
@@ -39,11 +39,7 @@ function commitWork<Result>(
     for (const showId of transaction.listLockedShowIds()) {
       settleShow(transaction.records, showId, transaction.now);
     }
-    for (const change of transaction.listShowChanges()) {
-      for (const listener of SHOW_LISTENERS) {
-        await listener(transaction, change);
-      }
-    }
+    await handleShowChanges(transaction);
     await transaction.writeEdits();
     const recipientIds = await writeSyncRecords(
       database,

@@ -3,12 +3,18 @@ import { deleteExpiredSessions } from '../auth/sessions';
 import { deleteOldNotifications } from '../notifications/deleteOldNotifications';
 import type { ServerContext } from '../ServerContext';
 import { completeDueShows } from '../shows/completeDueShows';
+import { expireFillRequests } from '../fill/expireFillRequests';
+import { expireGearPosts } from '../gear/expireGearPosts';
+import { refreshSubscriptions } from '../subscription/refreshSubscriptions';
 
 const INTERVAL_MS = 30_000;
 
 /** Each job is idempotent. */
 const TIMER_JOBS: Record<string, (context: ServerContext) => Promise<void>> = {
   completeDueShows,
+  refreshSubscriptions,
+  expireGearPosts,
+  expireFillRequests,
   deleteExpiredSessions,
   deleteOldNotifications,
   deleteExpiredRateLimits: context => context.rateLimiter.deleteExpiredCounts(),

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { CameraProps } from './CameraProps';
+import type { MapProps } from './MapProps';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -19,5 +20,6 @@ export interface SkeletonListProps {
 export interface NativeViews {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Camera: ComponentType<CameraProps>;
+  Map: ComponentType<MapProps>;
   SkeletonList: ComponentType<SkeletonListProps>;
 }

@@ -15,6 +15,7 @@ import { useTable } from '../../../contexts/AccountContext';
 import { formatMonth } from '../../../formatters/dates';
 import { getIsoMonth } from '../../../model/common/isoDate';
 import { sortEntriesLatestFirst } from '../../../model/money/entryFilter';
+import { AssistantButton } from '../../assistant/AssistantButton';
 import { BreakdownChart } from './BreakdownChart';
 import { EntryFilterModal } from './EntryFilterModal';
 import { MoneyTotals } from './MoneyTotals';
@@ -55,6 +56,7 @@ export function MoneyScreen(): ReactElement {
     <Screen>
       <HeaderPanel
         title="Money"
+        right={<AssistantButton />}
         left={
           <IconButton
             icon="bank-outline"

@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { OwnSlotPanel } from '../../lineup/OwnSlotPanel';
 import { LineupSection } from '../../lineup/LineupSection';
 import { ItinerarySection } from '../../itinerary/ItinerarySection';
+import { VenueMapSection } from '../../map/VenueMapSection';
 import { SetlistSection } from '../../songs/SetlistSection';
 import { ShowActionBar } from './ShowActionBar';
 import { ShowFacts } from './ShowFacts';
@@ -53,6 +54,7 @@ export function ShowDetailScreen({
         <LineupSection show={show} />
         <SetlistSection show={show} />
         <ShowFacts show={show} />
+        <VenueMapSection show={show} />
         <ShowMoneySection show={show} />
         {isOwner && <ShowOwnerActions show={show} />}
       </ScrollContent>

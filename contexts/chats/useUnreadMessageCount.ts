@@ -1,0 +1,4 @@
+// SKELETON
+export function useUnreadMessageCount(): number {
+  return 0;
+}

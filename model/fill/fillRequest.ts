@@ -1,0 +1,4 @@
+// SKELETON
+export interface FillRequest {
+  id: string;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export interface GearPost {
+  id: string;
+}

@@ -1,0 +1,5 @@
+// SKELETON
+export interface ReportTarget {
+  kind: 'message' | 'gearPost' | 'gearReply' | 'profile';
+  id: string;
+}

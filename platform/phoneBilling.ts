@@ -1,0 +1,4 @@
+// SKELETON
+import type { Billing } from '../services/device/Billing';
+
+export const phoneBilling = {} as Billing;

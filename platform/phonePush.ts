@@ -1,0 +1,4 @@
+// SKELETON
+import type { Push } from '../services/device/Push';
+
+export const phonePush = {} as Push;

@@ -1,0 +1,6 @@
+// SKELETON
+import type { ReactElement } from 'react';
+
+export function AssistantButton(): ReactElement | null {
+  return null;
+}

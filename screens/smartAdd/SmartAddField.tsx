@@ -1,0 +1,6 @@
+// SKELETON
+import type { ReactElement } from 'react';
+
+export function SmartAddField(): ReactElement | null {
+  return null;
+}

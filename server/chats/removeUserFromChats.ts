@@ -1,0 +1,8 @@
+// SKELETON
+import type { RecordTransaction } from '../sync/RecordTransaction';
+
+/** Runs before the account `userId` is deleted: removes its content, and republishes what others see. */
+export async function removeUserFromChats(
+  _transaction: RecordTransaction,
+  _userId: string,
+): Promise<void> {}

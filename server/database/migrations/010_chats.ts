@@ -1,0 +1,2 @@
+// SKELETON
+export const CHATS_SQL = 'SELECT 1';

@@ -1,0 +1,2 @@
+// SKELETON
+export const FILL_REQUESTS_SQL = 'SELECT 1';

@@ -1,0 +1,2 @@
+// SKELETON
+export const GEAR_SQL = 'SELECT 1';

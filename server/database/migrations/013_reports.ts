@@ -1,0 +1,2 @@
+// SKELETON
+export const REPORTS_SQL = 'SELECT 1';

@@ -1,0 +1,2 @@
+// SKELETON
+export const PURCHASES_SQL = 'SELECT 1';
