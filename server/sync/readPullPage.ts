@@ -3,40 +3,51 @@ import {
   MAX_PAGE_RECORD_COUNT,
   type PullPage,
 } from '../../model/sync/protocol';
+import type { Database } from '../database/tables';
 import type { ServerContext } from '../ServerContext';
 import { formatCursor, readLatestCursor, type Cursor } from './cursor';
 
-/**
- * Returns the JSON text of the PullPage after `since`. PostgreSQL serializes the records,
- * so the server never parses them.
- */
+interface SerializedRecords {
+  /** The JSON of each SyncRecord, separated by commas. */
+  recordsJson: string;
+  lastVersion: number;
+}
+
+/** PostgreSQL serializes the records, so the server never parses them. */
+async function readSerializedRecords(
+  database: Database,
+  userId: string,
+  sinceVersion: number,
+): Promise<SerializedRecords | undefined> {
+  const { rows } = await sql<SerializedRecords>`
+    SELECT
+      string_agg(concat('{"type":"', type, '","id":', to_json(id), ',"data":', coalesce(data, 'null'), '}'), ',')
+        AS records_json,
+      max(version) AS last_version
+    FROM read_sync_page(${userId}, ${sinceVersion}, ${MAX_PAGE_RECORD_COUNT})
+    HAVING count(*) > 0
+  `.execute(database);
+  return rows[0];
+}
+
+/** Returns the JSON text of the PullPage after `since`. */
 export async function readPullPageJson(
-  context: ServerContext,
+  { database, getNow }: ServerContext,
   userId: string,
   since: Cursor | undefined,
 ): Promise<string> {
-  const latest = await readLatestCursor(context.database, userId, since);
+  const latest = await readLatestCursor(database, userId, since);
   const sinceVersion = since?.version ?? 0;
-  const { rows } = await sql<{
-    recordsJson: string | null;
-    version: number | null;
-  }>`
-    SELECT
-      string_agg(format('{"type":"%s","id":%s,"data":%s}', type, to_json(id), coalesce(data, 'null')), ',')
-        AS records_json,
-      max(version) AS version
-    FROM (
-      SELECT type, id, data, version FROM sync_records
-      WHERE user_id = ${userId} AND version > ${sinceVersion}
-      ORDER BY version LIMIT ${MAX_PAGE_RECORD_COUNT}
-    ) AS page
-  `.execute(context.database);
+  const records =
+    sinceVersion < latest.version
+      ? await readSerializedRecords(database, userId, sinceVersion)
+      : undefined;
 
-  const version = rows[0].version ?? latest.version;
+  const version = records?.lastVersion ?? latest.version;
   const pageFields: Omit<PullPage, 'records'> = {
     cursor: formatCursor({ epoch: latest.epoch, version }),
     hasMore: version !== latest.version,
-    serverTime: context.getNow(),
+    serverTime: getNow(),
   };
-  return `{"records":[${rows[0].recordsJson ?? ''}],${JSON.stringify(pageFields).slice(1)}`;
+  return `{"records":[${records?.recordsJson ?? ''}],${JSON.stringify(pageFields).slice(1)}`;
 }

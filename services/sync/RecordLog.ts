@@ -8,6 +8,7 @@ import {
   removeKeys,
   splitIntoJsonChunks,
 } from '../storage/jsonStorage';
+import { decodeItem, encodeItem, type StoredItem } from './storedItems';
 
 /** Where the stored records stand in the server's history. */
 export interface SyncPosition {
@@ -65,7 +66,7 @@ export function keepLatestItems(items: readonly SyncRecord[]): SyncRecord[] {
 export class RecordLog {
   private readonly storage: KeyValueStorage;
   private header = EMPTY_HEADER;
-  private lastSegment: SyncRecord[] = [];
+  private lastSegment: StoredItem[] = [];
 
   constructor(storage: KeyValueStorage) {
     this.storage = storage;
@@ -79,7 +80,7 @@ export class RecordLog {
   async readItems(): Promise<SyncRecord[]> {
     const header =
       (await readJson<LogHeader>(this.storage, HEADER_KEY)) ?? EMPTY_HEADER;
-    const storedSegments = await readJsonValues<SyncRecord[]>(
+    const storedSegments = await readJsonValues<StoredItem[]>(
       this.storage,
       listSegmentKeys(header),
     );
@@ -88,7 +89,7 @@ export class RecordLog {
     const segments = isIntact ? storedSegments : [];
     this.header = isIntact ? header : EMPTY_HEADER;
     this.lastSegment = segments.at(-1) ?? [];
-    return ([] as SyncRecord[]).concat(...segments);
+    return ([] as StoredItem[]).concat(...segments).map(decodeItem);
   }
 
   async appendItems(
@@ -101,16 +102,17 @@ export class RecordLog {
       position,
       itemCount: itemCount + items.length,
     };
+    const storedItems = items.map(encodeItem);
     // Extending a short last segment stops single edits from adding a key each.
     const lastItemCount = this.lastSegment.length;
     if (lastItemCount > 0 && lastItemCount < MAX_REWRITTEN_ITEM_COUNT) {
       await this.writeSegments(
-        [...this.lastSegment, ...items],
+        [...this.lastSegment, ...storedItems],
         endIndex - 1,
         header,
       );
     } else {
-      await this.writeSegments(items, endIndex, header);
+      await this.writeSegments(storedItems, endIndex, header);
     }
   }
 
@@ -126,7 +128,7 @@ export class RecordLog {
       itemCount,
       itemCountAfterCompaction: itemCount,
     };
-    await this.writeSegments(items, endIndex, header);
+    await this.writeSegments(items.map(encodeItem), endIndex, header);
   }
 
   /** Deletes the segments that `replaceItems` left outside the log. */
@@ -161,7 +163,7 @@ export class RecordLog {
   }
 
   private async writeSegments(
-    items: readonly SyncRecord[],
+    items: readonly StoredItem[],
     startIndex: number,
     headerFields: Omit<LogHeader, 'endIndex'>,
   ): Promise<void> {

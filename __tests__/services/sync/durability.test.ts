@@ -165,3 +165,25 @@ test('storage written by a newer app is refused', async () => {
     openDevice(server, await signUpUser(server, 'Theo'), { storage }),
   ).rejects.toThrow('Update the app');
 });
+
+test('every field of a money entry survives a restart', async () => {
+  const { theo, phone, restartPhone } = await openTheosPhone();
+  await phone.saveChanges(
+    buildNewEntry({
+      category: 'travel',
+      venueName: 'Blue Room',
+      note: 'van',
+      autoCategorized: true,
+      payeeName: 'Dana',
+      travelType: 'mileage',
+      miles: 52.5,
+      receiptId: 'receipt-1',
+      importId: 'import-1',
+    }),
+  );
+  await phone.runSync();
+
+  expect((await restartPhone()).listRecords('moneyEntry')).toEqual(
+    await theo.pullRecords('moneyEntry'),
+  );
+});
