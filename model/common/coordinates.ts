@@ -19,6 +19,30 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+interface BoundingBox {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+}
+
+/** Returns a box around a circle. Near a pole or the antimeridian it spans every longitude. */
+export function getBoundingBox(
+  { lat, lng }: Coordinates,
+  radiusKm: number,
+): BoundingBox {
+  const latDelta = radiusKm / (EARTH_RADIUS_KM * convertToRadians(1));
+  const maxAbsoluteLat = Math.min(90, Math.abs(lat) + latDelta);
+  const lngDelta = latDelta / Math.cos(convertToRadians(maxAbsoluteLat));
+  const wrapsAround = Math.abs(lng) + lngDelta > 180;
+  return {
+    south: lat - latDelta,
+    north: lat + latDelta,
+    west: wrapsAround ? -180 : lng - lngDelta,
+    east: wrapsAround ? 180 : lng + lngDelta,
+  };
+}
+
 /** Rounds to 0.01 degrees, about 1 km, so repeated matching cannot locate a home. */
 export function roundHomeCoordinate(degrees: number): number {
   return Math.round(degrees * 100) / 100;

@@ -14,6 +14,7 @@ CREATE TABLE users (${RECORD_COLUMNS},
   CHECK (id = owner_id)
 );
 CREATE INDEX ON users (owner_id);
+CREATE INDEX ON users (home_lat, home_lng);
 
 CREATE TABLE contacts (${RECORD_COLUMNS},
   name text NOT NULL,
