@@ -8,11 +8,14 @@ import {
   idSchema,
   isoDateSchema,
   MAX_AMOUNT_CENTS,
+  notesSchema,
+  shortTextSchema,
 } from '../common/fieldSchemas';
+import type { IsoDate } from '../common/isoDate';
 import type { OwnedRecord } from '../common/ownedRecord';
 import { sumAmounts } from '../money/amounts';
 
-const MAX_LINE_COUNT = 50;
+export const MAX_LINE_COUNT = 50;
 
 export const invoiceLineSchema = z.object({
   label: createNameSchema('Describe this line.'),
@@ -21,7 +24,10 @@ export const invoiceLineSchema = z.object({
 
 export const invoiceFieldsSchema = z.object({
   showId: idSchema,
+  /** Null until the invoice is first shared, and fixed from then on. */
   number: allowNull(createTextSchema(40).min(1)),
+  billToName: shortTextSchema,
+  billToDetails: createTextSchema(1_000).default(''),
   lines: z
     .array(invoiceLineSchema)
     .min(1, 'Add at least one line.')
@@ -30,6 +36,9 @@ export const invoiceFieldsSchema = z.object({
       lines => sumAmounts(lines) <= MAX_AMOUNT_CENTS,
       'Keep the total at $1,000,000 or less.',
     ),
+  note: notesSchema,
+  /** The date on which it was sent. */
+  issueDate: allowNull(isoDateSchema),
   dueDate: isoDateSchema,
   status: z.enum(['draft', 'sent', 'paid']).default('draft'),
   paidDate: allowNull(isoDateSchema),
@@ -37,8 +46,17 @@ export const invoiceFieldsSchema = z.object({
   showFeeCents: allowNull(amountCentsSchema),
 });
 
+export type InvoiceLine = z.output<typeof invoiceLineSchema>;
 export type InvoiceFields = z.output<typeof invoiceFieldsSchema>;
 export type Invoice = OwnedRecord & InvoiceFields;
+export type InvoiceState = InvoiceFields['status'] | 'overdue';
+
+export function getInvoiceState(
+  { status, dueDate }: InvoiceFields,
+  today: IsoDate,
+): InvoiceState {
+  return status === 'sent' && dueDate < today ? 'overdue' : status;
+}
 
 /**
  * Returns the invoice that decides what a show pays: the latest paid one, else the latest sent one.

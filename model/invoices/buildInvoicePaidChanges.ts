@@ -1,0 +1,26 @@
+import type { IsoDate } from '../common/isoDate';
+import {
+  buildEntryPaidChange,
+  buildFeePaidChanges,
+} from '../payouts/buildFeePaidChanges';
+import { listRecordedShowIncome } from '../settlement/generatedEntries';
+import type { Change } from '../sync/change';
+import type { RecordTables } from '../sync/RecordTable';
+import type { Invoice } from './invoice';
+
+/** Returns the changes that settle `invoice`. Its balance includes any deposit that is still awaited. */
+export function buildInvoicePaidChanges(
+  tables: Pick<RecordTables, 'invoice' | 'moneyEntry'>,
+  invoice: Invoice,
+  paidDate: IsoDate,
+): Change[] {
+  const { showId, ownerId } = invoice;
+  const awaitedDeposits = listRecordedShowIncome(
+    tables.moneyEntry.listByShow(showId),
+    ownerId,
+  ).filter(entry => entry.isAwaitingPayment);
+  return [
+    ...buildFeePaidChanges(tables, showId, paidDate),
+    ...awaitedDeposits.map(entry => buildEntryPaidChange(entry, paidDate)),
+  ];
+}
