@@ -27,6 +27,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
   '@react-native-community/geolocation',
+  '@react-native-community/image-editor',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
   'react-native-biometrics',

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../common/isoDate';
 import {
-  buildEntryPaidChange,
+  buildEntryPaidChanges,
   buildFeePaidChanges,
 } from '../payouts/buildFeePaidChanges';
 import { listRecordedShowIncome } from '../settlement/generatedEntries';
@@ -21,6 +21,8 @@ export function buildInvoicePaidChanges(
   ).filter(entry => entry.isAwaitingPayment);
   return [
     ...buildFeePaidChanges(tables, showId, paidDate),
-    ...awaitedDeposits.map(entry => buildEntryPaidChange(entry, paidDate)),
+    ...awaitedDeposits.flatMap(entry =>
+      buildEntryPaidChanges(tables, entry, paidDate),
+    ),
   ];
 }

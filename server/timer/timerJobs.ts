@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { deleteExpiredSessions } from '../auth/sessions';
 import { deleteOldNotifications } from '../notifications/deleteOldNotifications';
+import { deleteUnreferencedReceipts } from '../receipts/deleteUnreferencedReceipts';
 import type { ServerContext } from '../ServerContext';
 import { completeDueShows } from '../shows/completeDueShows';
 import { expireFillRequests } from '../fill/expireFillRequests';
@@ -17,6 +18,7 @@ const TIMER_JOBS: Record<string, (context: ServerContext) => Promise<void>> = {
   expireFillRequests,
   deleteExpiredSessions,
   deleteOldNotifications,
+  deleteUnreferencedReceipts,
   deleteExpiredRateLimits: context => context.rateLimiter.deleteExpiredCounts(),
 };
 
