@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { DuplicateSuggestions } from '../../components/feedback/DuplicateSuggestions';
 import { DirectoryField } from '../../components/inputs/DirectoryField';
+import { MilesField } from '../../components/inputs/MilesField';
 import {
   MultilineTextField,
   TextField,
@@ -61,6 +62,11 @@ export function VenueEditScreen({
         label="Address"
         autoCapitalize="words"
         {...editor.bindField('address')}
+      />
+      <MilesField
+        label="Round trip miles"
+        hint="Filled in for you when you record mileage to this venue."
+        {...editor.bindField('roundTripMiles')}
       />
       <DirectoryField
         type="contact"

@@ -1,102 +1,77 @@
 import type { ReactElement } from 'react';
 import { DateInput } from '../../../components/inputs/DateInput';
 import { DirectoryField } from '../../../components/inputs/DirectoryField';
+import { MilesField } from '../../../components/inputs/MilesField';
 import { AmountField } from '../../../components/inputs/NumberField';
 import {
   buildOptions,
-  OptionField,
   OptionGrid,
 } from '../../../components/inputs/OptionGrid';
 import { TextField } from '../../../components/inputs/TextField';
 import { RecordEditorScreen } from '../../../components/layout/RecordEditorScreen';
-import { useRecordEditor } from '../../../contexts/editing/useRecordEditor';
-import { useToday } from '../../../contexts/useNow';
-import { CATEGORY_LABELS, KIND_LABELS } from '../../../formatters/categories';
-import {
-  CATEGORIES_BY_KIND,
-  type MoneyEntryFields,
-} from '../../../model/money/moneyEntry';
+import { KIND_LABELS } from '../../../formatters/categories';
+import { describeMileage } from '../../../formatters/mileage';
 import { isGeneratedEntryId } from '../../../model/settlement/generatedIds';
 import type { ScreenProps } from '../../../navigation/routes';
 import { PaymentStatusField } from '../../payouts/PaymentStatusField';
 import { ReceiptField } from '../../receipts/ReceiptField';
+import { CategoryFields } from './CategoryFields';
 import { ShowLinkField } from './ShowLinkField';
-import { useAutoCategory } from './useAutoCategory';
+import { useEntryEditor, type EntryMode } from './useEntryEditor';
 
-const KIND_OPTIONS = buildOptions(['income', 'expense'], KIND_LABELS);
+const MODE_OPTIONS = buildOptions<EntryMode>(['income', 'expense', 'miles'], {
+  ...KIND_LABELS,
+  miles: 'Miles',
+});
 
-const EMPTY_ENTRY: Omit<MoneyEntryFields, 'date'> = {
-  kind: 'income',
-  amountCents: NaN,
-  category: 'other_income',
-  autoCategorized: true,
-  note: '',
-  showId: null,
-  venueId: null,
-  venueName: null,
-  isAwaitingPayment: false,
-  payeeName: null,
-  travelType: null,
-  miles: null,
-  receiptId: null,
-  importId: null,
+const NOTE_PLACEHOLDERS: Record<EntryMode, string> = {
+  income: 'Tip jar',
+  expense: 'Guitar strings',
+  miles: 'Drive to rehearsal',
 };
 
 export function EntryEditScreen({
   route,
 }: ScreenProps<'EntryEdit'>): ReactElement {
-  const { entryId, initialFields } = route.params;
-  const editor = useRecordEditor({
-    type: 'moneyEntry',
-    recordId: entryId,
-    defaults: {
-      ...EMPTY_ENTRY,
-      date: useToday(),
-      ...(initialFields?.showId && { category: 'show' }),
-      ...initialFields,
-    },
-  });
-  const { values, errors, setFields, bindField } = editor;
-  const setCategoryInputs = useAutoCategory(editor);
+  const editor = useEntryEditor(route.params);
+  const { values, mode, setFields, bindField } = editor;
   const countsTowardPay =
     values.showId !== null &&
     values.category === 'show' &&
     !isGeneratedEntryId(editor.id);
 
   return (
-    <RecordEditorScreen
+    <RecordEditorScreen<'moneyEntry'>
       editor={editor}
       recordName="Entry"
       deletionMessage="It leaves your totals on every device."
     >
       <OptionGrid
-        options={KIND_OPTIONS}
-        value={values.kind}
-        onChange={kind => setCategoryInputs({ kind })}
+        options={MODE_OPTIONS}
+        value={mode}
+        onChange={editor.setMode}
       />
-      <AmountField
-        label="Amount"
-        value={values.amountCents}
-        error={errors.amountCents}
-        onChange={amountCents => setFields({ amountCents: amountCents ?? NaN })}
-      />
+      {mode === 'miles' ? (
+        <MilesField
+          label="Miles driven"
+          hint={describeMileage(values.miles, values.date)}
+          {...bindField('miles')}
+          onChange={miles => setFields({ miles: miles ?? NaN })}
+        />
+      ) : (
+        <AmountField
+          label="Amount"
+          {...bindField('amountCents')}
+          onChange={cents => setFields({ amountCents: cents ?? NaN })}
+        />
+      )}
       <TextField
         label="Note"
-        placeholder={values.kind === 'income' ? 'Tip jar' : 'Guitar strings'}
+        placeholder={NOTE_PLACEHOLDERS[mode]}
         {...bindField('note')}
-        onChange={note => setCategoryInputs({ note })}
+        onChange={editor.setNote}
       />
-      <OptionField
-        label="Category"
-        hint={
-          values.autoCategorized
-            ? 'Picked from your note. Tap another to change it.'
-            : undefined
-        }
-        options={buildOptions(CATEGORIES_BY_KIND[values.kind], CATEGORY_LABELS)}
-        {...bindField('category')}
-        onChange={category => setFields({ category, autoCategorized: false })}
-      />
+      {mode !== 'miles' && <CategoryFields editor={editor} />}
       <PaymentStatusField editor={editor} />
       <DateInput label="Date" {...bindField('date')} />
       <ShowLinkField
@@ -107,7 +82,7 @@ export function EntryEditScreen({
             ? 'Counts toward your pay for this show, so it isn’t added twice.'
             : undefined
         }
-        onChange={showId => setCategoryInputs({ showId })}
+        onChange={editor.setShowId}
       />
       {values.showId === null && (
         <DirectoryField
@@ -115,6 +90,7 @@ export function EntryEditScreen({
           label="Venue"
           retainedName={values.venueName}
           {...bindField('venueId')}
+          onChange={editor.setVenueId}
         />
       )}
       <ReceiptField editor={editor} />

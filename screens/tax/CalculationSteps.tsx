@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { Stack } from '../../components/layout/containers';
+import { Caption, RowTitle } from '../../components/text';
+import type { CalculationStep } from '../../formatters/tax';
+import { SPACING } from '../../theme/metrics';
+
+const StepRow = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: ${SPACING.small}px;
+`;
+
+export function CalculationSteps({
+  steps,
+}: {
+  steps: readonly CalculationStep[];
+}): ReactElement {
+  return (
+    <Stack>
+      {steps.map(({ label, value, detail, isResult }) => {
+        const StepText = isResult ? RowTitle : Caption;
+        return (
+          <View key={label}>
+            <StepRow accessible aria-label={`${label}: ${value}`}>
+              <StepText $color="textPrimary">{label}</StepText>
+              <StepText $color="textPrimary">{value}</StepText>
+            </StepRow>
+            {detail ? <Caption>{detail}</Caption> : null}
+          </View>
+        );
+      })}
+    </Stack>
+  );
+}

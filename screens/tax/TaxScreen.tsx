@@ -1,0 +1,100 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { HelpDisclosure } from '../../components/feedback/HelpDisclosure';
+import { FigureRow } from '../../components/feedback/LabeledValue';
+import { IconButton } from '../../components/inputs/IconButton';
+import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { HeaderPanel } from '../../components/layout/HeaderPanel';
+import { Screen } from '../../components/layout/Screen';
+import { Caption } from '../../components/text';
+import { useTaxRecords } from '../../contexts/tax/useTaxRecords';
+import { useToday } from '../../contexts/useNow';
+import { formatCents } from '../../formatters/money';
+import {
+  listProfitSteps,
+  listTaxNotices,
+  listTaxSteps,
+  TAX_DISCLAIMER,
+} from '../../formatters/tax';
+import { summarizeTaxYear } from '../../model/tax/summarizeTaxYear';
+import { getDefaultTaxYear, listTaxYears } from '../../model/tax/taxYears';
+import type { ScreenProps } from '../../navigation/routes';
+import { CalculationSteps } from './CalculationSteps';
+import { ExportBar } from './ExportBar';
+import { NextPaymentMessage } from './NextPaymentMessage';
+import { QuarterList } from './QuarterList';
+import { TaxPaymentList } from './TaxPaymentList';
+import { YearPicker } from './YearPicker';
+
+export function TaxScreen({
+  navigation,
+  route,
+}: ScreenProps<'Tax'>): ReactElement {
+  const today = useToday();
+  const records = useTaxRecords();
+  const [defaultYear] = useState(() => getDefaultTaxYear(records, today));
+  const year = route.params.year ?? defaultYear;
+  const years = useMemo(() => listTaxYears(records, today), [records, today]);
+  const summary = useMemo(
+    () => summarizeTaxYear(year, records),
+    [year, records],
+  );
+
+  return (
+    <Screen>
+      <HeaderPanel
+        title="Tax"
+        right={
+          <IconButton
+            icon="tune-variant"
+            label="Tax rates"
+            onPress={() => navigation.navigate('TaxSettings', { year })}
+          />
+        }
+      >
+        <YearPicker
+          years={years}
+          value={year}
+          onChange={value => navigation.setParams({ year: value })}
+        />
+        <FigureRow
+          figures={[
+            {
+              label: `${year} estimate`,
+              value: formatCents(summary.estimate.totalCents),
+            },
+            { label: 'Paid', value: formatCents(summary.paidCents) },
+            {
+              label: 'Left to pay',
+              value: formatCents(summary.remainingCents),
+              color: summary.remainingCents > 0 ? 'warning' : undefined,
+            },
+          ]}
+        />
+        <Caption $align="center">{TAX_DISCLAIMER}</Caption>
+      </HeaderPanel>
+      <ScrollContent>
+        <PaddedStack>
+          <NextPaymentMessage summary={summary} today={today} />
+          {listTaxNotices(summary).map(notice => (
+            <Caption key={notice}>{notice}</Caption>
+          ))}
+        </PaddedStack>
+        <QuarterList summary={summary} today={today} />
+        <PaddedStack>
+          <HelpDisclosure label="How it’s calculated">
+            <CalculationSteps
+              steps={listProfitSteps(summary.estimate.profit)}
+            />
+            <CalculationSteps steps={listTaxSteps(summary)} />
+            <Caption>
+              Federal tax only. It leaves out state tax, the standard deduction
+              and credits.
+            </Caption>
+          </HelpDisclosure>
+        </PaddedStack>
+        <TaxPaymentList summary={summary} />
+      </ScrollContent>
+      <ExportBar key={year} summary={summary} today={today} />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { OutlinedIconButton } from '../../components/inputs/IconButton';
+import { Fill, Row } from '../../components/layout/containers';
+import { Figure } from '../../components/text';
+
+interface Props {
+  /** In ascending order. */
+  years: readonly number[];
+  value: number;
+  onChange(year: number): void;
+}
+
+export function YearPicker({ years, value, onChange }: Props): ReactElement {
+  const earlierYears = years.filter(year => year < value);
+  const laterYears = years.filter(year => year > value);
+  return (
+    <Row>
+      <OutlinedIconButton
+        icon="chevron-left"
+        label="Previous year"
+        disabled={earlierYears.length === 0}
+        onPress={() => onChange(earlierYears[earlierYears.length - 1])}
+      />
+      <Fill>
+        <Figure
+          $align="center"
+          aria-label={`Tax year ${value}`}
+          aria-live="polite"
+        >
+          {value}
+        </Figure>
+      </Fill>
+      <OutlinedIconButton
+        icon="chevron-right"
+        label="Next year"
+        disabled={laterYears.length === 0}
+        onPress={() => onChange(laterYears[0])}
+      />
+    </Row>
+  );
+}
