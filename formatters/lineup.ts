@@ -5,6 +5,7 @@ import type { PlayerCandidate } from '../model/lineup/playerCandidates';
 import { pickTerms, type Terms } from '../model/lineup/terms';
 import { formatFullDate } from './dates';
 import { formatCentsCompact } from './money';
+import { describeMusician } from './musicians';
 import { formatInstrument, joinDetails } from './text';
 
 export type MemberStatus = LineupStatus | BandMemberStatus;
@@ -57,6 +58,5 @@ export function describeCandidate(candidate: PlayerCandidate): string {
     const { role, phone, email } = candidate.contact;
     return joinDetails(role, phone, email);
   }
-  const { instruments, areaName } = candidate.musician;
-  return joinDetails(instruments.map(formatInstrument).join(', '), areaName);
+  return describeMusician(candidate.musician);
 }

@@ -12,7 +12,7 @@ import { PhoneDateTimePicker } from './views/PhoneDateTimePicker';
 import { PhoneSkeletonList } from './views/PhoneSkeletonList';
 import { phoneSharing } from './phoneSharing';
 import { phoneAddressBook } from './phoneAddressBook';
-import { phoneIncomingLinks } from './phoneIncomingLinks';
+import { createPhoneIncomingLinks } from './phoneIncomingLinks';
 import { phoneClipboard } from './phoneClipboard';
 import { phoneCalendars } from './phoneCalendars';
 import { phoneLocalNotifications } from './phoneLocalNotifications';
@@ -39,7 +39,7 @@ export function createPhoneServices(serverUrl: string): Services {
     location: phoneLocation,
     sharing: phoneSharing,
     addressBook: phoneAddressBook,
-    incomingLinks: phoneIncomingLinks,
+    incomingLinks: createPhoneIncomingLinks(),
     clipboard: phoneClipboard,
     calendars: phoneCalendars,
     localNotifications: phoneLocalNotifications,

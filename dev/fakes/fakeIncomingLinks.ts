@@ -1,8 +1,21 @@
-// SKELETON
-import type { IncomingLinks } from '../../services/device/IncomingLinks';
+import {
+  createLinkBuffer,
+  type LinkBuffer,
+} from '../../services/device/IncomingLinks';
+import type { ControllableFake } from './FakeControl';
 
-export interface FakeIncomingLinks extends IncomingLinks {}
+export type FakeIncomingLinks = LinkBuffer & ControllableFake;
 
 export function createFakeIncomingLinks(): FakeIncomingLinks {
-  return {};
+  const buffer = createLinkBuffer();
+  return {
+    ...buffer,
+    controls: [
+      {
+        kind: 'input',
+        label: 'Open the app with a link',
+        submitText: buffer.deliverUrl,
+      },
+    ],
+  };
 }

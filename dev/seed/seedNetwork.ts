@@ -1,5 +1,10 @@
-import { buildUpsert } from '../../model/sync/change';
-import { markEmailVerified } from '../../server/auth/accounts';
+import { randomUUID } from 'node:crypto';
+import type { UserFields } from '../../model/account/user';
+import { getLineupMemberId } from '../../model/lineup/lineupMember';
+import { buildUpsert, type Change } from '../../model/sync/change';
+import { createAccount, markEmailVerified } from '../../server/auth/accounts';
+import { pushMutations } from '../../server/sync/pushMutations';
+import { listBandShows } from './seedBandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
 
@@ -12,11 +17,48 @@ const CONNECTIONS: [SeedRole, SeedRole, 'pending' | 'accepted'][] = [
   ['soloist', 'bassist', 'pending'],
 ];
 
-export async function seedNetwork({
+/** Musicians for searches to find. They have no test login, and the first asks the leader to connect. */
+const OTHER_PROFILES: Partial<UserFields>[] = [
+  { name: 'Camille Ortiz', instruments: ['trumpet'], areaName: 'Nashville, TN' },
+  { name: 'Hank Delacroix', instruments: ['pedal steel', 'guitar'], areaName: 'Nashville, TN' },
+  { name: 'Yuki Brennan', instruments: ['violin', 'mandolin'], areaName: 'Nashville, TN' },
+  { name: 'Otis Fairley', instruments: ['drums'], areaName: 'Memphis, TN' },
+];
+
+async function seedOtherMusicians({
   server,
   userIds,
-  pushChanges,
 }: SeedContext): Promise<void> {
+  for (const [index, profile] of OTHER_PROFILES.entries()) {
+    const userId = await createAccount(server, {
+      email: `musician${index + 1}@example.com`,
+      password: randomUUID(),
+    });
+    const changes = [buildUpsert('user', userId, profile)];
+    if (index === 0) {
+      const fields = { toUserId: userIds.leader };
+      changes.push(buildUpsert('connection', randomUUID(), fields));
+    }
+    await pushSeedChanges(server, userId, changes);
+  }
+}
+
+/** Invites a contact with no account to the coming weddings. */
+function buildContactSlots({ today }: SeedContext): Change[] {
+  return listBandShows(today)
+    .filter(({ date, fields }) => date > today && fields.title?.endsWith('wedding'))
+    .map(({ id: showId }) =>
+      buildUpsert('lineupMember', getLineupMemberId(showId, 'jules'), {
+        showId,
+        contactId: 'jules',
+        instrument: 'sax',
+        agreedPayCents: 35_000,
+      }),
+    );
+}
+
+export async function seedNetwork(context: SeedContext): Promise<void> {
+  const { server, userIds, pushChanges } = context;
   for (const userId of Object.values(userIds)) {
     await markEmailVerified(server, userId);
   }
@@ -29,4 +71,6 @@ export async function seedNetwork({
       await pushChanges(recipient, [buildUpsert('connection', id, { status })]);
     }
   }
+  await seedOtherMusicians(context);
+  await pushChanges('leader', buildContactSlots(context));
 }

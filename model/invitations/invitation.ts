@@ -60,3 +60,10 @@ export function buildInvitationDeepLink(code: string): string {
 export function parseInvitationCode(text: string): string | undefined {
   return CODE_PATTERN.exec(text.trim())?.[1];
 }
+
+export const invitationLinkFormSchema = z.object({
+  code: z
+    .string()
+    .overwrite(text => parseInvitationCode(text) ?? '')
+    .min(1, 'Paste the whole link from your invitation.'),
+});

@@ -1,33 +1,10 @@
-import { normalizeText } from '../common/textSearch';
-import type { Contact, ContactFields } from '../directory/contact';
+import type { Contact } from '../directory/contact';
+import {
+  createContactFinder,
+  type ContactDetails,
+} from '../directory/createContactFinder';
 import { buildUpsert, type Change } from '../sync/change';
 import { getContactPlayer, type IdentifiedPlayer } from './player';
-
-export type ContactDetails = Pick<ContactFields, 'name' | 'phone' | 'email'>;
-
-const NATIONAL_PHONE_DIGIT_COUNT = 10;
-
-function getPhoneKey(phone: string | null): string {
-  return (phone ?? '').replace(/\D/g, '').slice(-NATIONAL_PHONE_DIGIT_COUNT);
-}
-
-/** Returns the contact with the email address or phone number in `details`. With neither, the name decides. */
-export function findMatchingContact(
-  contacts: readonly Contact[],
-  details: ContactDetails,
-): Contact | undefined {
-  const email = details.email?.trim().toLowerCase();
-  const phoneKey = getPhoneKey(details.phone);
-  if (!email && !phoneKey) {
-    const name = normalizeText(details.name);
-    return contacts.find(contact => normalizeText(contact.name) === name);
-  }
-  return contacts.find(
-    contact =>
-      contact.email === email ||
-      (phoneKey !== '' && getPhoneKey(contact.phone) === phoneKey),
-  );
-}
 
 /**
  * Returns the player for `details`, with the changes that store them: a contact under
@@ -38,7 +15,7 @@ export function resolveContact(
   { name, phone, email }: ContactDetails,
   newContactId: string,
 ): { player: IdentifiedPlayer; changes: Change[] } {
-  const contact = findMatchingContact(contacts, { name, phone, email });
+  const contact = createContactFinder(contacts)({ name, phone, email });
   if (!contact) {
     return {
       player: getContactPlayer({ id: newContactId, name, linkedUserId: null }),

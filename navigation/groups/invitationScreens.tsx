@@ -1,4 +1,5 @@
-// SKELETON
+import { EmailVerificationScreen } from '../../screens/account/EmailVerificationScreen';
+import { InvitationClaimScreen } from '../../screens/invitations/InvitationClaimScreen';
 import { Stack } from '../Stack';
 
 export type InvitationRoutes = {
@@ -6,4 +7,9 @@ export type InvitationRoutes = {
   EmailVerification: undefined;
 };
 
-export const INVITATION_SCREENS = <Stack.Group>{null}</Stack.Group>;
+export const INVITATION_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="InvitationClaim" component={InvitationClaimScreen} />
+    <Stack.Screen name="EmailVerification" component={EmailVerificationScreen} />
+  </Stack.Group>
+);

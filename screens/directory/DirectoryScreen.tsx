@@ -79,6 +79,15 @@ export function DirectoryScreen({
             onPress={() => openEditor(record.id)}
           />
         )}
+        header={
+          type === 'contact' && (
+            <LinkRow
+              icon="contacts-outline"
+              title="Import phone contacts"
+              onPress={() => navigation.navigate('ContactImport')}
+            />
+          )
+        }
         empty={
           <EmptyState
             icon={TYPE_ICONS[type]}

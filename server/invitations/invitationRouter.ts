@@ -5,6 +5,7 @@ import { getSession, requireSession } from '../auth/requireSession';
 import { parseInput } from '../http/HttpError';
 import type { RateLimit } from '../http/rateLimiter';
 import type { ServerContext } from '../ServerContext';
+import { requireActiveSubscription } from '../subscription/requireActiveSubscription';
 import { runTransaction } from '../sync/runTransaction';
 import { claimInvitation, previewInvitation } from './invitationAnswers';
 import { createAnswerPageRouter } from './page/answerPageRouter';
@@ -30,6 +31,7 @@ export function createInvitationRouter(context: ServerContext): Router {
   router.post('/', authenticate, async (request, response) => {
     const { userId } = getSession(response);
     const invitation = parseInput(invitationRequestSchema, request.body);
+    await requireActiveSubscription(context, userId);
     response.json({ url: await sendInvitation(context, userId, invitation) });
   });
 
@@ -47,6 +49,7 @@ export function createInvitationRouter(context: ServerContext): Router {
   router.post('/claim', async (request, response) => {
     const { userId } = getSession(response);
     const { code } = parseInput(codeSchema, request.body);
+    await requireActiveSubscription(context, userId);
     const showId = await runTransaction(context, userId, transaction =>
       claimInvitation(transaction, userId, code),
     );

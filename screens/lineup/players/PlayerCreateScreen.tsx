@@ -11,11 +11,8 @@ import { useRoster } from '../../../contexts/lineup/useRoster';
 import { joinDetails } from '../../../formatters/text';
 import { contactFieldsSchema } from '../../../model/directory/contact';
 import { getContactPlayer, isSamePlayer } from '../../../model/lineup/player';
-import {
-  findMatchingContact,
-  resolveContact,
-  type ContactDetails,
-} from '../../../model/lineup/resolveContact';
+import { createContactFinder, type ContactDetails } from '../../../model/directory/createContactFinder';
+import { resolveContact } from '../../../model/lineup/resolveContact';
 import {
   DEFAULT_TERMS,
   termsSchema,
@@ -49,7 +46,7 @@ export function PlayerCreateScreen({
   const contacts = useTable('contact')
     .listAll()
     .filter(({ id }) => id !== newContactId);
-  const match = findMatchingContact(contacts, draft.values);
+  const match = createContactFinder(contacts)(draft.values);
   const isAlreadyAdded =
     match !== undefined &&
     activeMembers.some(member => isSamePlayer(member, getContactPlayer(match)));
