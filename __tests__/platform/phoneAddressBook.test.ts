@@ -23,34 +23,61 @@ function mockAddressBook(permission: string, contact: object = IOS_CONTACT) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test.each(['authorized', 'limited'])('on iOS the permission %s reads contacts', async permission => {
-  mockAddressBook(permission);
+test.each(['authorized', 'limited'])(
+  'on iOS the permission %s reads contacts',
+  async permission => {
+    mockAddressBook(permission);
 
-  expect(await phoneAddressBook.requestContacts()).toEqual({
-    status: 'granted',
-    contacts: [{ id: 'A1', name: 'Ben Sato', phones: ['(615) 555-0123'], emails: ['ben@example.com'] }],
-  });
-});
+    expect(await phoneAddressBook.requestContacts()).toEqual({
+      status: 'granted',
+      contacts: [
+        {
+          id: 'A1',
+          name: 'Ben Sato',
+          phones: ['(615) 555-0123'],
+          emails: ['ben@example.com'],
+        },
+      ],
+    });
+  },
+);
 
-test.each(['denied', 'undefined'])('on iOS the permission %s is a denial', async permission => {
-  mockAddressBook(permission);
+test.each(['denied', 'undefined'])(
+  'on iOS the permission %s is a denial',
+  async permission => {
+    mockAddressBook(permission);
 
-  expect(await phoneAddressBook.requestContacts()).toEqual({ status: 'denied' });
-});
+    expect(await phoneAddressBook.requestContacts()).toEqual({
+      status: 'denied',
+    });
+  },
+);
 
 test('a company’s card is named after the company', async () => {
-  mockAddressBook('authorized', { ...IOS_CONTACT, givenName: '', familyName: '', company: 'Blue Room' });
+  mockAddressBook('authorized', {
+    ...IOS_CONTACT,
+    givenName: '',
+    familyName: '',
+    company: 'Blue Room',
+  });
 
-  expect(await phoneAddressBook.requestContacts()).toMatchObject({ contacts: [{ name: 'Blue Room' }] });
+  expect(await phoneAddressBook.requestContacts()).toMatchObject({
+    contacts: [{ name: 'Blue Room' }],
+  });
 });
 
 test.each([
   ['granted', 'granted'],
   ['never_ask_again', 'denied'],
-])('on Android the system’s answer %s gives %s', async (answer, expectedStatus) => {
-  mockAddressBook('undefined');
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(answer);
+])(
+  'on Android the system’s answer %s gives %s',
+  async (answer, expectedStatus) => {
+    mockAddressBook('undefined');
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(answer);
 
-  expect((await phoneAddressBook.requestContacts()).status).toBe(expectedStatus);
-});
+    expect((await phoneAddressBook.requestContacts()).status).toBe(
+      expectedStatus,
+    );
+  },
+);

@@ -26,7 +26,8 @@ test('a URL that arrives while the app runs reaches the listener', async () => {
   const listener = jest.fn();
   (await launchApp(null)).subscribe(listener);
 
-  const [, handleUrlEvent] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  const [, handleUrlEvent] = jest.mocked(Linking.addEventListener).mock
+    .lastCall!;
   handleUrlEvent({ url: URL });
 
   expect(listener.mock.calls).toEqual([[URL]]);

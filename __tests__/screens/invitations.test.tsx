@@ -1,6 +1,15 @@
 import { buildInvitationDeepLink } from '../../model/invitations/invitation';
-import { createContactSlot, createInvitationLink, listMailsTo } from '../support/invitations';
-import { createTestServices, renderApp, renderSignedInApp, submitSignIn } from '../support/renderApp';
+import {
+  createContactSlot,
+  createInvitationLink,
+  listMailsTo,
+} from '../support/invitations';
+import {
+  createTestServices,
+  renderApp,
+  renderSignedInApp,
+  submitSignIn,
+} from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 import { signUpUser, type TestUser } from '../support/testUser';
 
@@ -16,7 +25,10 @@ async function openInvitationPreview(leader: TestUser) {
 }
 
 async function enterInvitation(text: string) {
-  const app = await renderSignedInApp(server, await signUpUser(server, 'Jules'));
+  const app = await renderSignedInApp(
+    server,
+    await signUpUser(server, 'Jules'),
+  );
   await app.pressControl('More tab');
   await app.pressControl('Enter an invitation');
   await app.typeText('Link or code', text);
@@ -25,13 +37,17 @@ async function enterInvitation(text: string) {
 }
 
 test('the share sheet receives the invitation with its link', async () => {
-  const app = await openInvitationPreview((await createContactSlot(server)).priya);
+  const app = await openInvitationPreview(
+    (await createContactSlot(server)).priya,
+  );
 
   await app.pressControl('Share link');
   await app.findByText('Link shared');
 
   expect(app.services.sharing.sharedTexts).toEqual([
-    expect.stringMatching(/^Priya invites you to play Blue Room.*\/invitations\/[\w-]{43}$/s),
+    expect.stringMatching(
+      /^Priya invites you to play Blue Room.*\/invitations\/[\w-]{43}$/s,
+    ),
   ]);
 });
 
@@ -46,7 +62,9 @@ test('the Email button mails the contact', async () => {
 });
 
 test('offline, sending an invitation says that it needs a connection', async () => {
-  const app = await openInvitationPreview((await createContactSlot(server)).priya);
+  const app = await openInvitationPreview(
+    (await createContactSlot(server)).priya,
+  );
   app.services.isOnline.setValue(false);
 
   await app.pressControl('Share link');
@@ -66,13 +84,17 @@ test('a pasted link adds the show and asks for an answer', async () => {
 test('text with no link is refused beside the field', async () => {
   const app = await enterInvitation('Can you play?');
 
-  expect(await app.findByText('Paste the whole link from your invitation.')).toBeVisible();
+  expect(
+    await app.findByText('Paste the whole link from your invitation.'),
+  ).toBeVisible();
 });
 
 test('an unknown link says what to do next', async () => {
   const app = await enterInvitation('x'.repeat(43));
 
-  expect(await app.findByText(/Ask the bandleader for a new link/)).toBeVisible();
+  expect(
+    await app.findByText(/Ask the bandleader for a new link/),
+  ).toBeVisible();
 });
 
 test('a deep link opened while signed out waits for sign-in and profile setup', async () => {
@@ -85,5 +107,7 @@ test('a deep link opened while signed out waits for sign-in and profile setup', 
   await app.typeText('Name', 'Jules');
   await app.pressControl('Continue');
 
-  expect(await app.findByText('Priya invites you to play Blue Room')).toBeVisible();
+  expect(
+    await app.findByText('Priya invites you to play Blue Room'),
+  ).toBeVisible();
 });

@@ -20,7 +20,10 @@ async function openMusicians() {
 }
 
 test('a musician found by instrument and area receives a request', async () => {
-  const otis = await signUpUser(server, 'Otis', { instruments: ['drums'], areaName: 'Memphis, TN' });
+  const otis = await signUpUser(server, 'Otis', {
+    instruments: ['drums'],
+    areaName: 'Memphis, TN',
+  });
   const app = await openMusicians();
 
   await app.typeText('Search musicians', 'drummer memphis');
@@ -29,7 +32,9 @@ test('a musician found by instrument and area receives a request', async () => {
   await app.findByText('Request sent');
 
   await waitFor(async () =>
-    expect(await otis.pullRecords('connection')).toMatchObject([{ ownerId: priya.userId, status: 'pending' }]),
+    expect(await otis.pullRecords('connection')).toMatchObject([
+      { ownerId: priya.userId, status: 'pending' },
+    ]),
   );
 });
 
@@ -52,7 +57,10 @@ test('a declined request leaves the list', async () => {
 });
 
 test('offline, a search still finds a connection', async () => {
-  await connectUsers(priya, await signUpUser(server, 'Marcus', { instruments: ['drums'] }));
+  await connectUsers(
+    priya,
+    await signUpUser(server, 'Marcus', { instruments: ['drums'] }),
+  );
   const app = await openMusicians();
   app.services.isOnline.setValue(false);
 

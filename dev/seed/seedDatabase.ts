@@ -1,12 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { chunkArray } from '../../model/common/collections';
 import { getZonedIsoDate } from '../../model/common/zonedTime';
-import { buildUpsert, type Change } from '../../model/sync/change';
-import { MAX_PUSH_MUTATION_COUNT } from '../../model/sync/protocol';
+import { buildUpsert } from '../../model/sync/change';
 import { createAccount } from '../../server/auth/accounts';
 import type { ServerContext } from '../../server/ServerContext';
-import { pushMutations } from '../../server/sync/pushMutations';
 import { pruneNotifications } from './pruneNotifications';
+import { pushSeedChanges } from './pushSeedChanges';
 import { seedBandShows } from './seedBandShows';
 import type { SeedContext } from './SeedContext';
 import { seedEverydayMoney } from './seedEverydayMoney';
@@ -37,26 +34,6 @@ const SEED_STEPS = [
   seedGearPosts,
 ];
 
-async function pushChanges(
-  server: ServerContext,
-  userId: string,
-  changes: Change[],
-): Promise<void> {
-  for (const batch of chunkArray(changes, MAX_PUSH_MUTATION_COUNT)) {
-    const mutations = batch.map(change => ({
-      ...change,
-      id: randomUUID(),
-      updatedAt: server.getNow(),
-    }));
-    const { rejections } = await pushMutations(server, userId, mutations);
-    if (rejections.length > 0) {
-      throw new Error(
-        `The server rejected a seed mutation: ${rejections[0].message}`,
-      );
-    }
-  }
-}
-
 async function createMusician(
   server: ServerContext,
   role: SeedRole,
@@ -67,7 +44,7 @@ async function createMusician(
     password: TEST_PASSWORD,
   });
   const handle = `${email.split('@')[0]}GigtillDemo`;
-  await pushChanges(server, userId, [
+  await pushSeedChanges(server, userId, [
     buildUpsert('user', userId, {
       name,
       instruments,
@@ -104,7 +81,8 @@ export async function seedDatabase(server: ServerContext): Promise<void> {
     userIds,
     timeZone,
     today: getZonedIsoDate(server.getNow(), timeZone),
-    pushChanges: (role, changes) => pushChanges(server, userIds[role], changes),
+    pushChanges: (role, changes) =>
+      pushSeedChanges(server, userIds[role], changes),
   };
   for (const runSeedStep of SEED_STEPS) {
     await runSeedStep(context);

@@ -3,7 +3,7 @@ import type { UserFields } from '../../model/account/user';
 import { getLineupMemberId } from '../../model/lineup/lineupMember';
 import { buildUpsert, type Change } from '../../model/sync/change';
 import { createAccount, markEmailVerified } from '../../server/auth/accounts';
-import { pushMutations } from '../../server/sync/pushMutations';
+import { pushSeedChanges } from './pushSeedChanges';
 import { listBandShows } from './seedBandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
@@ -19,9 +19,21 @@ const CONNECTIONS: [SeedRole, SeedRole, 'pending' | 'accepted'][] = [
 
 /** Musicians for searches to find. They have no test login, and the first asks the leader to connect. */
 const OTHER_PROFILES: Partial<UserFields>[] = [
-  { name: 'Camille Ortiz', instruments: ['trumpet'], areaName: 'Nashville, TN' },
-  { name: 'Hank Delacroix', instruments: ['pedal steel', 'guitar'], areaName: 'Nashville, TN' },
-  { name: 'Yuki Brennan', instruments: ['violin', 'mandolin'], areaName: 'Nashville, TN' },
+  {
+    name: 'Camille Ortiz',
+    instruments: ['trumpet'],
+    areaName: 'Nashville, TN',
+  },
+  {
+    name: 'Hank Delacroix',
+    instruments: ['pedal steel', 'guitar'],
+    areaName: 'Nashville, TN',
+  },
+  {
+    name: 'Yuki Brennan',
+    instruments: ['violin', 'mandolin'],
+    areaName: 'Nashville, TN',
+  },
   { name: 'Otis Fairley', instruments: ['drums'], areaName: 'Memphis, TN' },
 ];
 
@@ -46,7 +58,9 @@ async function seedOtherMusicians({
 /** Invites a contact with no account to the coming weddings. */
 function buildContactSlots({ today }: SeedContext): Change[] {
   return listBandShows(today)
-    .filter(({ date, fields }) => date > today && fields.title?.endsWith('wedding'))
+    .filter(
+      ({ date, fields }) => date > today && fields.title?.endsWith('wedding'),
+    )
     .map(({ id: showId }) =>
       buildUpsert('lineupMember', getLineupMemberId(showId, 'jules'), {
         showId,

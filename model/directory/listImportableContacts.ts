@@ -22,7 +22,9 @@ function findValidValue(
   schema: z.ZodType<string>,
   values: string[],
 ): string | null {
-  return values.map(value => schema.safeParse(value).data).find(Boolean) ?? null;
+  return (
+    values.map(value => schema.safeParse(value).data).find(Boolean) ?? null
+  );
 }
 
 /** Returns the named `deviceContacts` that are not among `contacts`, each with its first valid phone number and email address. */

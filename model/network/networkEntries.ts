@@ -41,7 +41,9 @@ function indexConnections(
   return new Map(
     tables.connection
       .listAll()
-      .filter(({ status, ownerId }) => status !== 'declined' || ownerId === userId)
+      .filter(
+        ({ status, ownerId }) => status !== 'declined' || ownerId === userId,
+      )
       .map(connection => [getOtherUserId(connection, userId), connection]),
   );
 }

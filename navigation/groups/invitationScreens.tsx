@@ -10,6 +10,9 @@ export type InvitationRoutes = {
 export const INVITATION_SCREENS = (
   <Stack.Group>
     <Stack.Screen name="InvitationClaim" component={InvitationClaimScreen} />
-    <Stack.Screen name="EmailVerification" component={EmailVerificationScreen} />
+    <Stack.Screen
+      name="EmailVerification"
+      component={EmailVerificationScreen}
+    />
   </Stack.Group>
 );

@@ -76,7 +76,9 @@ export function EmailVerificationScreen({
         {step === 'request' && (
           <Button label="Send code" variant="primary" onPress={requestCode} />
         )}
-        {step === 'confirm' && <Button label="New code" onPress={requestCode} />}
+        {step === 'confirm' && (
+          <Button label="New code" onPress={requestCode} />
+        )}
         {step === 'confirm' && (
           <Button label="Verify" variant="primary" onPress={confirmCode} />
         )}

@@ -75,7 +75,9 @@ export function ContactImportPicker({
             detail="You can put them in a lineup now."
           />
         ) : (
-          <Caption $align="center">Only those you pick leave this phone.</Caption>
+          <Caption $align="center">
+            Only those you pick leave this phone.
+          </Caption>
         )}
       </HeaderPanel>
       <MultiSelectList

@@ -45,7 +45,10 @@ export function InvitationPreviewModal({
   const details = buildInvitationDetails(show, member);
 
   const shareLink = async (): Promise<void> => {
-    const url = await createInvitation({ memberId: member.id, channel: 'link' });
+    const url = await createInvitation({
+      memberId: member.id,
+      channel: 'link',
+    });
     if (await sharing.shareText(formatInvitationMessage(details, url))) {
       onSent('Link shared');
       onClose();

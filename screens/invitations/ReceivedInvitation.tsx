@@ -40,7 +40,9 @@ export function ReceivedInvitation({
         <QueryPlaceholder query={query} />
         {query.status === 'loaded' && (
           <PaddedStack>
-            {errorMessage && <StatusMessage tone="error" title={errorMessage} />}
+            {errorMessage && (
+              <StatusMessage tone="error" title={errorMessage} />
+            )}
             <Figure>{formatInvitationHeadline(query.data)}</Figure>
             {listInvitationFacts(query.data).map(fact => (
               <LabeledValue key={fact.label} {...fact} />

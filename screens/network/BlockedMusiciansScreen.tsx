@@ -34,8 +34,8 @@ export function BlockedMusiciansScreen(): ReactElement {
     <Screen>
       <HeaderPanel title="Blocked">
         <Caption $align="center">
-          Blocked musicians can’t find you, connect with you or invite you.
-          They aren’t told.
+          Blocked musicians can’t find you, connect with you or invite you. They
+          aren’t told.
         </Caption>
       </HeaderPanel>
       <VirtualList

@@ -8,7 +8,11 @@ import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { LinkRow } from '../../components/lists/ListRow';
 import { VirtualList } from '../../components/lists/VirtualList';
-import { useAccount, useRecord, useTables } from '../../contexts/AccountContext';
+import {
+  useAccount,
+  useRecord,
+  useTables,
+} from '../../contexts/AccountContext';
 import { useMusicianSearch } from '../../contexts/network/useMusicianSearch';
 import {
   listNetworkEntries,

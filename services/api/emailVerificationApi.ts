@@ -1,7 +1,10 @@
 import type { ApiClient } from './ApiClient';
 
 export function requestVerificationCode(api: ApiClient): Promise<void> {
-  return api.sendRequest({ method: 'post', url: '/email-verification/request' });
+  return api.sendRequest({
+    method: 'post',
+    url: '/email-verification/request',
+  });
 }
 
 export function confirmVerificationCode(

@@ -10,7 +10,12 @@ test('the first valid phone number and email address are taken', () => {
   };
 
   expect(listImportableContacts([deviceContact], [])).toEqual([
-    { id: '1', name: 'Ben Sato', phone: '615-555-0123', email: 'ben@example.com' },
+    {
+      id: '1',
+      name: 'Ben Sato',
+      phone: '615-555-0123',
+      email: 'ben@example.com',
+    },
   ]);
 });
 
@@ -21,11 +26,25 @@ test('a contact with no name is left out', () => {
 test('a phone number that is saved in another format is left out', () => {
   const savedContact = { name: 'Benny', phone: '(615) 555-0123', email: null };
 
-  expect(listImportableContacts([{ ...BEN, phones: ['+16155550123'] }], [savedContact])).toEqual([]);
+  expect(
+    listImportableContacts(
+      [{ ...BEN, phones: ['+16155550123'] }],
+      [savedContact],
+    ),
+  ).toEqual([]);
 });
 
 test('a namesake with another phone number is listed', () => {
-  const savedContact = { name: 'Ben Sato', phone: '(615) 555-0199', email: null };
+  const savedContact = {
+    name: 'Ben Sato',
+    phone: '(615) 555-0199',
+    email: null,
+  };
 
-  expect(listImportableContacts([{ ...BEN, phones: ['+16155550123'] }], [savedContact])).toHaveLength(1);
+  expect(
+    listImportableContacts(
+      [{ ...BEN, phones: ['+16155550123'] }],
+      [savedContact],
+    ),
+  ).toHaveLength(1);
 });

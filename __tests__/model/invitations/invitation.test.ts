@@ -12,5 +12,7 @@ test.each([
 });
 
 test('a truncated link has no code', () => {
-  expect(parseInvitationCode(`gigtill://invitations/${CODE.slice(1)}`)).toBeUndefined();
+  expect(
+    parseInvitationCode(`gigtill://invitations/${CODE.slice(1)}`),
+  ).toBeUndefined();
 });

@@ -26,9 +26,13 @@ test('the page shows neither the fee nor the notes', async () => {
 });
 
 test('markup in a title is escaped', async () => {
-  const { url } = await createInvitationLink(server, { show: { title: '<b>Rock & roll' } });
+  const { url } = await createInvitationLink(server, {
+    show: { title: '<b>Rock & roll' },
+  });
 
-  expect((await getPage(url)).data).toContain('<h1>&lt;b&gt;Rock &amp; roll</h1>');
+  expect((await getPage(url)).data).toContain(
+    '<h1>&lt;b&gt;Rock &amp; roll</h1>',
+  );
 });
 
 test.each([
@@ -39,7 +43,9 @@ test.each([
 
   await postAnswer(url, answer);
 
-  expect(await priya.pullRecords('lineupMember')).toMatchObject([{ status: expectedStatus }]);
+  expect(await priya.pullRecords('lineupMember')).toMatchObject([
+    { status: expectedStatus },
+  ]);
 });
 
 test('an answer notifies the leader', async () => {
@@ -47,7 +53,9 @@ test('an answer notifies the leader', async () => {
 
   await postAnswer(url, 'accept');
 
-  expect(await priya.pullRecords('notification')).toMatchObject([{ kind: 'lineupAnswer' }]);
+  expect(await priya.pullRecords('notification')).toMatchObject([
+    { kind: 'lineupAnswer' },
+  ]);
 });
 
 test('a GET request does not answer', async () => {
@@ -55,7 +63,9 @@ test('a GET request does not answer', async () => {
 
   await getPage(`${url}?answer=accept`);
 
-  expect(await priya.pullRecords('lineupMember')).toMatchObject([{ status: 'invited' }]);
+  expect(await priya.pullRecords('lineupMember')).toMatchObject([
+    { status: 'invited' },
+  ]);
 });
 
 test('an unknown answer is invalid', async () => {
@@ -96,19 +106,28 @@ test('the link cannot answer for the user who claimed it', async () => {
 test.each([
   ['2027-02-07T11:00:00-06:00', 200],
   ['2027-02-07T13:00:00-06:00', 404],
-])('a link lasts 30 days: at %s it answers %i', async (time, expectedStatus) => {
-  const { url } = await createInvitationLink(server, { show: { date: '2027-06-01' } });
+])(
+  'a link lasts 30 days: at %s it answers %i',
+  async (time, expectedStatus) => {
+    const { url } = await createInvitationLink(server, {
+      show: { date: '2027-06-01' },
+    });
 
-  server.clock.setTime(time);
+    server.clock.setTime(time);
 
-  expect((await postAnswer(url, 'accept')).status).toBe(expectedStatus);
-});
+    expect((await postAnswer(url, 'accept')).status).toBe(expectedStatus);
+  },
+);
 
 test('a link stays revoked when a removed contact is invited again', async () => {
   const { priya, memberId, url } = await createInvitationLink(server);
-  await priya.saveChanges(buildUpsert('lineupMember', memberId, { status: 'removed' }));
+  await priya.saveChanges(
+    buildUpsert('lineupMember', memberId, { status: 'removed' }),
+  );
 
-  await priya.saveChanges(buildUpsert('lineupMember', memberId, { status: 'invited' }));
+  await priya.saveChanges(
+    buildUpsert('lineupMember', memberId, { status: 'invited' }),
+  );
 
   expect((await getPage(url)).status).toBe(404);
 });
@@ -116,7 +135,9 @@ test('a link stays revoked when a removed contact is invited again', async () =>
 test('correcting the contact’s email address revokes the link', async () => {
   const { priya, contactId, url } = await createInvitationLink(server);
 
-  await priya.saveChanges(buildUpsert('contact', contactId, { email: 'jules@example.com' }));
+  await priya.saveChanges(
+    buildUpsert('contact', contactId, { email: 'jules@example.com' }),
+  );
 
   expect((await getPage(url)).status).toBe(404);
 });

@@ -1,6 +1,10 @@
 import { getPayoutId } from '../../../model/settlement/generatedIds';
 import { buildUpsert } from '../../../model/sync/change';
-import { createContactSlot, createInvitationLink, listMailsTo } from '../../support/invitations';
+import {
+  createContactSlot,
+  createInvitationLink,
+  listMailsTo,
+} from '../../support/invitations';
 import { buildBlock } from '../../support/network';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser, type TestUser } from '../../support/testUser';
@@ -19,10 +23,16 @@ function claimCode(user: TestUser, code: string) {
 test('an emailed invitation carries its link', async () => {
   const { priya, memberId, contactEmail } = await createContactSlot(server);
 
-  const { data } = await priya.http.post('/invitations', { memberId, channel: 'email' });
+  const { data } = await priya.http.post('/invitations', {
+    memberId,
+    channel: 'email',
+  });
 
   expect(listMailsTo(server, contactEmail)).toMatchObject([
-    { subject: 'Priya invites you to play Blue Room', text: expect.stringContaining(data.url) },
+    {
+      subject: 'Priya invites you to play Blue Room',
+      text: expect.stringContaining(data.url),
+    },
   ]);
 });
 
@@ -39,7 +49,9 @@ test('an address receives at most ten invitations an hour', async () => {
 test('only the show’s owner creates a link', async () => {
   const { memberId } = await createContactSlot(server);
 
-  expect((await jules.http.post('/invitations', { memberId })).status).toBe(404);
+  expect((await jules.http.post('/invitations', { memberId })).status).toBe(
+    404,
+  );
 });
 
 test('an expired subscription creates no link', async () => {
@@ -57,8 +69,18 @@ test('a preview has only what an invited member may see', async () => {
   const { data } = await jules.http.post('/invitations/preview', { code });
 
   expect(Object.keys(data)).toEqual([
-    'ownerName', 'title', 'venueName', 'venueAddress', 'date', 'setStart', 'setEnd', 'timeZone',
-    'instrument', 'paymentRole', 'agreedPayCents', 'status',
+    'ownerName',
+    'title',
+    'venueName',
+    'venueAddress',
+    'date',
+    'setStart',
+    'setEnd',
+    'timeZone',
+    'instrument',
+    'paymentRole',
+    'agreedPayCents',
+    'status',
   ]);
 });
 
@@ -81,16 +103,24 @@ test('a claim can be repeated after a lost response', async () => {
 
 test('claiming a paid slot puts the pay in both books once', async () => {
   const { priya, memberId, code } = await createInvitationLink(server);
-  await priya.saveChanges(buildUpsert('lineupMember', memberId, { status: 'confirmed' }));
+  await priya.saveChanges(
+    buildUpsert('lineupMember', memberId, { status: 'confirmed' }),
+  );
   server.clock.setTime('2027-01-17T12:00:00-06:00');
   await priya.saveChanges(
-    buildUpsert('payout', getPayoutId(memberId), { status: 'paid', method: 'cash', paidDate: '2027-01-17' }),
+    buildUpsert('payout', getPayoutId(memberId), {
+      status: 'paid',
+      method: 'cash',
+      paidDate: '2027-01-17',
+    }),
   );
   const leaderEntries = await priya.pullRecords('moneyEntry');
 
   await claimCode(jules, code);
 
-  expect(await jules.pullRecords('moneyEntry')).toMatchObject([{ kind: 'income', amountCents: 15_000 }]);
+  expect(await jules.pullRecords('moneyEntry')).toMatchObject([
+    { kind: 'income', amountCents: 15_000 },
+  ]);
   expect(await priya.pullRecords('moneyEntry')).toEqual(leaderEntries);
 });
 
@@ -98,7 +128,9 @@ test('a second account cannot claim the same link', async () => {
   const { code } = await createInvitationLink(server);
   await claimCode(jules, code);
 
-  expect((await claimCode(await signUpUser(server, 'Theo'), code)).status).toBe(409);
+  expect((await claimCode(await signUpUser(server, 'Theo'), code)).status).toBe(
+    409,
+  );
 });
 
 test('the leader cannot claim their own link', async () => {

@@ -1,5 +1,9 @@
 import { buildUpsert } from '../../../model/sync/change';
-import { createContactSlot, readEmailCode, verifyEmail } from '../../support/invitations';
+import {
+  createContactSlot,
+  readEmailCode,
+  verifyEmail,
+} from '../../support/invitations';
 import { buildBlock } from '../../support/network';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser, type TestUser } from '../../support/testUser';
@@ -27,7 +31,9 @@ function createSlotForJules() {
 test('the emailed code verifies the address', async () => {
   await confirmCode(await requestCode());
 
-  expect(await jules.pullRecords('account')).toMatchObject([{ isEmailVerified: true }]);
+  expect(await jules.pullRecords('account')).toMatchObject([
+    { isEmailVerified: true },
+  ]);
 });
 
 test('a code expires after 15 minutes', async () => {
@@ -52,13 +58,17 @@ test('the sixth code in an hour is refused', async () => {
     await requestCode();
   }
 
-  expect((await jules.http.post('/email-verification/request')).status).toBe(429);
+  expect((await jules.http.post('/email-verification/request')).status).toBe(
+    429,
+  );
 });
 
 test('an unverified address links no contact', async () => {
   const { priya } = await createSlotForJules();
 
-  expect(await priya.pullRecords('contact')).toMatchObject([{ linkedUserId: null }]);
+  expect(await priya.pullRecords('contact')).toMatchObject([
+    { linkedUserId: null },
+  ]);
 });
 
 test('an unverified address receives no invitation', async () => {
@@ -91,7 +101,9 @@ test('adding a contact with a verified address to a lineup notifies their accoun
 
   await createSlotForJules();
 
-  expect(await jules.pullRecords('notification')).toMatchObject([{ kind: 'showInvitation' }]);
+  expect(await jules.pullRecords('notification')).toMatchObject([
+    { kind: 'showInvitation' },
+  ]);
 });
 
 test('a blocked leader’s contact is not linked', async () => {
@@ -100,13 +112,19 @@ test('a blocked leader’s contact is not linked', async () => {
 
   await verifyEmail(server, jules);
 
-  expect(await priya.pullRecords('contact')).toMatchObject([{ linkedUserId: null }]);
+  expect(await priya.pullRecords('contact')).toMatchObject([
+    { linkedUserId: null },
+  ]);
 });
 
 test('a client cannot set linkedUserId', async () => {
   const { priya, contactId } = await createSlotForJules();
 
-  await priya.pushChanges(buildUpsert('contact', contactId, { linkedUserId: jules.userId }));
+  await priya.pushChanges(
+    buildUpsert('contact', contactId, { linkedUserId: jules.userId }),
+  );
 
-  expect(await priya.pullRecords('contact')).toMatchObject([{ linkedUserId: null }]);
+  expect(await priya.pullRecords('contact')).toMatchObject([
+    { linkedUserId: null },
+  ]);
 });

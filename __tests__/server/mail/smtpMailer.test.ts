@@ -4,7 +4,11 @@ import { createInterface } from 'node:readline';
 import type { Mailer } from '../../../server/mail/Mailer';
 import { createSmtpMailer } from '../../../server/mail/smtpMailer';
 
-const MAIL = { to: 'dana@example.com', subject: 'Friday', text: 'See you at 8.' };
+const MAIL = {
+  to: 'dana@example.com',
+  subject: 'Friday',
+  text: 'See you at 8.',
+};
 
 let receivedLines: string[];
 let mailer: Mailer;
@@ -56,7 +60,10 @@ test('a mail reaches the SMTP server with its envelope, subject and text', async
 });
 
 test('a line break in the subject adds no header', async () => {
-  await mailer.sendMail({ ...MAIL, subject: 'Friday\r\nBcc: theo@example.com' });
+  await mailer.sendMail({
+    ...MAIL,
+    subject: 'Friday\r\nBcc: theo@example.com',
+  });
 
   expect(receivedLines).toContain('Subject: Friday Bcc: theo@example.com');
 });

@@ -52,7 +52,12 @@ test('a connection receives only the public profile', async () => {
   await connectUsers(priya, dana);
 
   expect(await priya.pullRecords('musician')).toEqual([
-    { id: dana.userId, name: 'Dana', instruments: ['bass'], areaName: 'Nashville, TN' },
+    {
+      id: dana.userId,
+      name: 'Dana',
+      instruments: ['bass'],
+      areaName: 'Nashville, TN',
+    },
   ]);
 });
 
@@ -61,7 +66,9 @@ test('a new name reaches a connection', async () => {
 
   await dana.saveChanges(buildUpsert('user', dana.userId, { name: 'Dana W' }));
 
-  expect(await priya.pullRecords('musician')).toMatchObject([{ name: 'Dana W' }]);
+  expect(await priya.pullRecords('musician')).toMatchObject([
+    { name: 'Dana W' },
+  ]);
 });
 
 test('a sender cannot accept their own request', async () => {
@@ -79,7 +86,9 @@ test('a third user cannot delete a connection', async () => {
   const connectionId = await connectUsers(priya, dana);
   const theo = await signUpUser(server, 'Theo');
 
-  const rejections = await theo.pushChanges(buildDelete('connection', connectionId));
+  const rejections = await theo.pushChanges(
+    buildDelete('connection', connectionId),
+  );
 
   expect(rejections).toMatchObject([{ code: 'forbidden' }]);
 });
@@ -90,7 +99,9 @@ test('simultaneous requests in both directions make one accepted connection', as
     dana.saveChanges(buildRequest(priya)),
   ]);
 
-  expect(await priya.pullRecords('connection')).toMatchObject([{ status: 'accepted' }]);
+  expect(await priya.pullRecords('connection')).toMatchObject([
+    { status: 'accepted' },
+  ]);
 });
 
 test('a user who declined can send their own request later', async () => {
@@ -132,14 +143,19 @@ test('a blocked user does not receive the block', async () => {
 test('a blocked user cannot ask to connect', async () => {
   await dana.saveChanges(buildBlock(dana, priya));
 
-  expect(await priya.pushChanges(buildRequest(dana))).toMatchObject(UNREACHABLE);
+  expect(await priya.pushChanges(buildRequest(dana))).toMatchObject(
+    UNREACHABLE,
+  );
 });
 
 test('a blocked user cannot invite to a show', async () => {
   await dana.saveChanges(buildBlock(dana, priya));
   const show = buildNewShow();
 
-  const rejections = await priya.pushChanges(show, buildInvitation(show.recordId, dana.userId));
+  const rejections = await priya.pushChanges(
+    show,
+    buildInvitation(show.recordId, dana.userId),
+  );
 
   expect(rejections).toMatchObject(UNREACHABLE);
 });
@@ -160,5 +176,7 @@ test('a user can be blocked again after an unblock', async () => {
 
   await dana.saveChanges(block);
 
-  expect(await priya.pushChanges(buildRequest(dana))).toMatchObject(UNREACHABLE);
+  expect(await priya.pushChanges(buildRequest(dana))).toMatchObject(
+    UNREACHABLE,
+  );
 });

@@ -11,7 +11,10 @@ import { useRoster } from '../../../contexts/lineup/useRoster';
 import { joinDetails } from '../../../formatters/text';
 import { contactFieldsSchema } from '../../../model/directory/contact';
 import { getContactPlayer, isSamePlayer } from '../../../model/lineup/player';
-import { createContactFinder, type ContactDetails } from '../../../model/directory/createContactFinder';
+import {
+  createContactFinder,
+  type ContactDetails,
+} from '../../../model/directory/createContactFinder';
 import { resolveContact } from '../../../model/lineup/resolveContact';
 import {
   DEFAULT_TERMS,
