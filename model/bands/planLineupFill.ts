@@ -10,6 +10,7 @@ import { listBandMembers } from './bandRoster';
 type FillTables = Pick<RecordTables, 'bandMember' | 'lineupMember' | 'contact'>;
 
 export interface LineupFill {
+  players: IdentifiedPlayer[];
   changes: Change[];
   /** The band's payer, if they are added as `paidByLeader` because the show has a payer. */
   demotedPayerName: string | null;
@@ -38,10 +39,11 @@ export function planLineupFill(
   const activeSlots = slots.filter(isActiveMember);
   const members = listBandMembers(tables.bandMember, bandId);
 
-  const fill: LineupFill = { changes: [], demotedPayerName: null };
+  const fill: LineupFill = { players: [], changes: [], demotedPayerName: null };
   for (const member of members.filter(isActiveBandMember)) {
     const player = getMemberPlayer(tables, member);
-    if (keptSlots.some(slot => isSamePlayer(slot, player))) {
+    const addedPlayers = [...keptSlots, ...fill.players];
+    if (addedPlayers.some(added => isSamePlayer(added, player))) {
       continue;
     }
     let { paymentRole } = member;
@@ -49,6 +51,7 @@ export function planLineupFill(
       paymentRole = 'paidByLeader';
       fill.demotedPayerName = member.name;
     }
+    fill.players.push(player);
     fill.changes.push(
       buildSlotInvitation(showId, slots, player, { ...member, paymentRole }),
     );

@@ -21,6 +21,7 @@ export type NotificationKind =
   | 'connectionAccepted'
   // band
   | 'bandInvitation'
+  | 'bandAnswer'
   // chat
   | 'chatMessage'
   // fillRequest

@@ -18,12 +18,13 @@ function describeBandRow(
   const isInvited = members.some(
     member => member.userId === userId && member.status === 'invited',
   );
+  const playerCountWithLeader = members.length + 1;
   return {
     id: band.id,
     title: band.name,
     subtitle: joinDetails(
       band.ownerId === userId ? 'Your band' : `${band.ownerName}’s band`,
-      formatCount(members.length, 'player'),
+      formatCount(playerCountWithLeader, 'player'),
     ),
     warning: isInvited ? 'Needs your answer' : undefined,
   };

@@ -55,7 +55,7 @@ export function LineupScreen({ route }: ScreenProps<'Lineup'>): ReactElement {
         <AddPlayerButton
           rosterKey={{ memberType: 'lineupMember', parentId: showId }}
         />
-        <FillFromBandButton showId={showId} />
+        <FillFromBandButton show={show} />
       </ActionBar>
     </Screen>
   );

@@ -35,6 +35,7 @@ const KIND_ICONS: Record<NotificationKind, IconName> = {
   connectionRequest: 'account-plus-outline',
   connectionAccepted: 'account-check-outline',
   bandInvitation: 'account-group-outline',
+  bandAnswer: 'account-group-outline',
   chatMessage: 'chat-outline',
   fillRequest: 'bullhorn-outline',
   fillAnswer: 'bullhorn-outline',

@@ -38,6 +38,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
         case 'connectionAccepted':
           return navigation.navigate('Musicians');
         case 'bandInvitation':
+        case 'bandAnswer':
           return navigation.navigate('Band', { bandId: refId });
         case 'chatMessage':
           return navigation.navigate('Chat', { chatId: refId });

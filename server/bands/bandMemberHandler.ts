@@ -9,8 +9,10 @@ import type { BandRoster } from '../../model/bands/bandRoster';
 import { isSamePlayer } from '../../model/lineup/player';
 import { describePayerConflict } from '../../model/lineup/terms';
 import { MutationError } from '../../model/sync/MutationError';
-import { hasBlockBetween } from '../network/relationships';
-import { createNotifications } from '../notifications/createNotifications';
+import {
+  findReachableUser,
+  UNREACHABLE_MESSAGE,
+} from '../network/findReachableUser';
 import {
   assertAllowed,
   assertImmutable,
@@ -19,13 +21,14 @@ import {
   type RecordHandler,
   type Upsert,
 } from '../sync/RecordHandler';
+import { inviteLinkedMember } from './linkedMembers';
 import { lockBand } from './lockBand';
+import { notifyOfMemberStatus } from './notifyOfMemberStatus';
 import { publishBand } from './publishBand';
 
 type MemberUpsert = Upsert<BandMember>;
 
 const NOT_OWNER_MESSAGE = 'Only the band’s leader can change its members.';
-const UNAVAILABLE_MESSAGE = 'That musician isn’t available.';
 
 /** The statuses that a user may give their own membership, by its current status. */
 const OWN_STATUS_TRANSITIONS: Record<BandMemberStatus, BandMemberStatus[]> = {
@@ -34,7 +37,8 @@ const OWN_STATUS_TRANSITIONS: Record<BandMemberStatus, BandMemberStatus[]> = {
   declined: ['declined'],
 };
 
-function authorizeAnswer({ previous, next, fieldNames }: MemberUpsert): void {
+async function authorizeAnswer(upsert: MemberUpsert): Promise<void> {
+  const { transaction, userId, previous, next, fieldNames } = upsert;
   assertAllowed(
     previous && fieldNames.every(name => name === 'status'),
     NOT_OWNER_MESSAGE,
@@ -43,6 +47,12 @@ function authorizeAnswer({ previous, next, fieldNames }: MemberUpsert): void {
     OWN_STATUS_TRANSITIONS[previous.status].includes(next.status),
     'You have no open invitation to this band.',
   );
+  if (next.status === 'accepted' && hasChangedField(upsert, 'status')) {
+    assertAllowed(
+      await findReachableUser(transaction, userId, next.ownerId),
+      UNREACHABLE_MESSAGE,
+    );
+  }
 }
 
 async function authorizeUserMember(
@@ -52,7 +62,7 @@ async function authorizeUserMember(
   const { transaction, userId, previous, next } = upsert;
   assertAllowed(memberUserId !== userId, 'You’re already this band’s leader.');
   const user = await transaction.findRecord('user', memberUserId);
-  assertAllowed(user, UNAVAILABLE_MESSAGE);
+  assertAllowed(user, UNREACHABLE_MESSAGE);
   // After a database restore the owner's device resends accepted members, who are invited again.
   const status = previous ? next.status : 'invited';
   if (hasChangedField(upsert, 'status')) {
@@ -61,8 +71,8 @@ async function authorizeUserMember(
       'Musicians on Gigtill answer their own invitations.',
     );
     assertAllowed(
-      !(await hasBlockBetween(transaction.database, userId, memberUserId)),
-      UNAVAILABLE_MESSAGE,
+      await findReachableUser(transaction, userId, memberUserId),
+      UNREACHABLE_MESSAGE,
     );
   }
   return { ...next, name: user.name, status };
@@ -106,7 +116,7 @@ export const bandMemberHandler: RecordHandler<BandMember> = {
       throw new MutationError('deleted', 'That band no longer exists.');
     }
     if (roster.band.ownerId !== userId) {
-      authorizeAnswer(upsert);
+      await authorizeAnswer(upsert);
       return next;
     }
     await authorizeReference(upsert, 'contactId', 'contact');
@@ -130,14 +140,10 @@ export const bandMemberHandler: RecordHandler<BandMember> = {
     const members = previous ? [...otherMembers, previous] : otherMembers;
     publishBand(transaction, { before: { band, members }, after });
 
-    if (next?.status === 'invited' && hasChangedField(write, 'status')) {
-      await createNotifications(transaction, [next.userId], {
-        kind: 'bandInvitation',
-        refId: bandId,
-        groupKey: `band:${bandId}`,
-        title: `${band.ownerName} invited you to a band`,
-        body: band.name,
-      });
+    if (next?.userId === null) {
+      await inviteLinkedMember(transaction, next);
+    } else if (next && hasChangedField(write, 'status')) {
+      await notifyOfMemberStatus(transaction, band, next, previous?.status);
     }
   },
 };

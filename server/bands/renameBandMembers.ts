@@ -3,6 +3,7 @@ import type { Database } from '../database/tables';
 import type { RecordTransaction } from '../sync/RecordTransaction';
 import { lockBand } from './lockBand';
 import { publishBand } from './publishBand';
+import { updateBandMember } from './updateBandMember';
 
 type Person = OwnedRecord & { name: string };
 
@@ -14,10 +15,10 @@ function isUser(person: Person): boolean {
 function selectMemberships(
   database: Database,
   person: Person,
-): Promise<{ id: string; bandId: string }[]> {
+): Promise<{ id: string }[]> {
   const members = database
     .selectFrom('bandMembers')
-    .select(['id', 'bandId'])
+    .select('id')
     .where('deletedAt', 'is', null)
     .orderBy('bandId');
   return isUser(person)
@@ -54,14 +55,10 @@ export async function renameBandMembers(
   transaction: RecordTransaction,
   person: Person,
 ): Promise<void> {
-  const { database, records } = transaction;
-  for (const { id, bandId } of await selectMemberships(database, person)) {
+  for (const { id } of await selectMemberships(transaction.database, person)) {
     const member = await transaction.findRecord('bandMember', id);
     if (member) {
-      const before = await lockBand(transaction, bandId);
-      records.putRecord('bandMember', { ...member, name: person.name });
-      const after = await lockBand(transaction, bandId);
-      publishBand(transaction, { before, after });
+      await updateBandMember(transaction, { ...member, name: person.name });
     }
   }
   if (isUser(person)) {

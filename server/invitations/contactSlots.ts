@@ -6,6 +6,7 @@ import {
 import { getSetStartInstant } from '../../model/shows/showTimes';
 import type { RecordSet } from '../../model/sync/RecordSet';
 import { writeRecord } from '../../model/sync/recordWrites';
+import { inviteLinkedMembers } from '../bands/linkedMembers';
 import { findReachableUser } from '../network/findReachableUser';
 import { loadReferringRecords } from '../sync/loadReferringRecords';
 import type { RecordTransaction } from '../sync/RecordTransaction';
@@ -78,7 +79,7 @@ export async function findInviteeId(
   return user?.id;
 }
 
-/** Turns the upcoming slots of a newly linked contact into invitations to its user. */
+/** Turns the upcoming slots and band memberships of a newly linked contact into invitations to its user. */
 export async function inviteLinkedUser(
   transaction: RecordTransaction,
   contactId: string,
@@ -99,4 +100,5 @@ export async function inviteLinkedUser(
       updateSlot(transaction, slot, { userId, status: 'invited' });
     }
   }
+  await inviteLinkedMembers(transaction, contactId);
 }

@@ -17,9 +17,10 @@ import {
 import { MutationError } from '../../model/sync/MutationError';
 import { writeRecord } from '../../model/sync/recordWrites';
 import {
-  hasBlockBetween,
-  hasConnectionBetween,
-} from '../network/relationships';
+  findReachableUser,
+  UNREACHABLE_MESSAGE,
+} from '../network/findReachableUser';
+import { hasConnectionBetween } from '../network/relationships';
 import { createNotifications } from '../notifications/createNotifications';
 import {
   assertAllowed,
@@ -47,29 +48,29 @@ async function authorizeRequest({
   );
   const { database } = transaction;
   const player = await transaction.findRecord('user', userId);
-  const leader = await transaction.findRecord('user', next.leaderId);
+  const leader = await findReachableUser(transaction, userId, next.leaderId);
   assertAllowed(
     player &&
       leader &&
-      (await hasConnectionBetween(database, userId, leader.id)) &&
-      !(await hasBlockBetween(database, userId, leader.id)),
+      (await hasConnectionBetween(database, userId, leader.id)),
     'Connect with that musician before you ask to join their show.',
   );
   return { ...next, playerName: player.name, leaderName: leader.name };
 }
 
 async function authorizeConfirmation({
-  transaction: { database, records },
+  transaction,
   next,
 }: RequestUpsert): Promise<void> {
+  const { records } = transaction;
   const show = records.getRecord('show', next.showId);
   assertAllowed(
     show && isRequestedShow(next, show),
     'Choose one of your shows on the requested date.',
   );
   assertAllowed(
-    !(await hasBlockBetween(database, next.leaderId, next.ownerId)),
-    'That musician isn’t available.',
+    await findReachableUser(transaction, next.leaderId, next.ownerId),
+    UNREACHABLE_MESSAGE,
   );
   const otherSlots = records
     .listByShow('lineupMember', show.id)
@@ -104,11 +105,11 @@ async function authorizeAnswer(upsert: RequestUpsert): Promise<JoinRequest> {
   return next;
 }
 
-async function writeConfirmedSlot(
+function writeConfirmedSlot(
   transaction: RecordTransaction,
   request: JoinRequest,
   showId: string,
-): Promise<void> {
+): void {
   const { ownerId: userId, updatedAt } = request;
   const existingSlot = transaction.records
     .listByShow('lineupMember', showId)
@@ -134,7 +135,6 @@ async function writeConfirmedSlot(
   for (const name of Object.keys(fields)) {
     fieldUpdatedAt[name] = slot.updatedAt;
   }
-  await transaction.loadRecords('user', [userId]);
   writeRecord(transaction.records, 'lineupMember', slot, updatedAt);
 }
 
@@ -175,7 +175,7 @@ export const joinRequestHandler: RecordHandler<JoinRequest> = {
       const title = `${next.leaderName} declined your request`;
       await notifyOfRequest(transaction, next, ownerId, title);
     } else if (next?.showId) {
-      await writeConfirmedSlot(transaction, next, next.showId);
+      writeConfirmedSlot(transaction, next, next.showId);
     }
   },
 };

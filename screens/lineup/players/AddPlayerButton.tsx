@@ -12,7 +12,6 @@ export function AddPlayerButton({
   return (
     <Button
       label="Add player"
-      icon="account-plus-outline"
       variant="primary"
       onPress={() => navigation.navigate('PlayerPicker', { rosterKey })}
     />
