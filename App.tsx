@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { AppProvider, useAppearance } from './contexts/AppContext';
+import { scheduleFormatter } from './formatters/calendar';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
 import { THEMES } from './theme/themes';
@@ -24,7 +25,7 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <AppProvider services={services}>
+        <AppProvider services={services} scheduleFormatter={scheduleFormatter}>
           <ThemedApp />
         </AppProvider>
       </SafeAreaProvider>

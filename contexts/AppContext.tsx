@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useStore, type StoreApi } from 'zustand';
+import type { ScheduleFormatter } from '../model/calendar/ScheduleFormatter';
 import type { Services } from '../services/Services';
 import {
   createAppearanceStore,
@@ -24,14 +25,19 @@ const AppContext = createContext<AppContextValue | null>(null);
 
 interface Props {
   services: Services;
+  scheduleFormatter: ScheduleFormatter;
   children: ReactNode;
 }
 
 /** Creates the stores that outlive a sign-in, and restores the saved theme and session. */
-export function AppProvider({ services, children }: Props): ReactElement {
+export function AppProvider({
+  services,
+  scheduleFormatter,
+  children,
+}: Props): ReactElement {
   const [value] = useState<AppContextValue>(() => ({
     services,
-    sessionStore: createSessionStore(services),
+    sessionStore: createSessionStore({ ...services, scheduleFormatter }),
     appearanceStore: createAppearanceStore(services.openStorage('device')),
   }));
 

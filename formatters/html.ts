@@ -1,10 +1,4 @@
-const ENTITIES: Record<string, string> = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '"': '&quot;',
-  "'": '&#39;',
-};
+import { escapeHtml } from '../model/common/escapeHtml';
 
 /** Markup in which every interpolated value is escaped. */
 export interface SafeHtml {
@@ -19,7 +13,7 @@ function renderValue(value: HtmlValue): string {
     return '';
   }
   if (typeof value !== 'object') {
-    return String(value).replace(/[&<>"']/g, character => ENTITIES[character]);
+    return escapeHtml(String(value));
   }
   return 'markup' in value ? value.markup : value.map(renderValue).join('');
 }

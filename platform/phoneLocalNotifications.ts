@@ -1,4 +1,117 @@
-// SKELETON
-import type { LocalNotifications } from '../services/device/LocalNotifications';
+import { Linking, Platform } from 'react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+} from 'react-native-notify-kit';
+import { escapeHtml } from '../model/common/escapeHtml';
+import { createBufferedEmitter } from '../services/createBufferedEmitter';
+import type {
+  LocalNotifications,
+  NotificationPayload,
+} from '../services/device/LocalNotifications';
 
-export const phoneLocalNotifications = {} as LocalNotifications;
+const REMINDER_CHANNEL = {
+  id: 'show-reminders',
+  name: 'Show reminders',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+
+const tapEmitter = createBufferedEmitter<NotificationPayload>();
+let hasReadLaunchTap = false;
+
+/** On Android the library parses a title and a body as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? escapeHtml(text) : text;
+}
+
+function emitTap(notification: Notification | undefined): void {
+  const { kind, refId } = notification?.data ?? {};
+  if (typeof kind === 'string' && typeof refId === 'string') {
+    tapEmitter.emitValue({ kind: kind as NotificationPayload['kind'], refId });
+  }
+}
+
+async function handleEvent({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS) {
+    emitTap(detail.notification);
+  }
+}
+
+/** Android reports the tap that launched the app on request. iOS sends it as an ordinary event. */
+async function emitLaunchTap(): Promise<void> {
+  if (Platform.OS === 'android' && !hasReadLaunchTap) {
+    hasReadLaunchTap = true;
+    emitTap((await notifee.getInitialNotification())?.notification);
+  }
+}
+
+// Events can arrive before any component mounts, so both handlers are set at module level.
+notifee.onBackgroundEvent(handleEvent);
+notifee.onForegroundEvent(handleEvent);
+
+export const phoneLocalNotifications: LocalNotifications = {
+  async getPermission() {
+    const { authorizationStatus, android } =
+      await notifee.getNotificationSettings();
+    if (
+      authorizationStatus < AuthorizationStatus.AUTHORIZED ||
+      (await notifee.isChannelBlocked(REMINDER_CHANNEL.id))
+    ) {
+      return 'denied';
+    }
+    return android.alarm === AndroidNotificationSetting.DISABLED
+      ? 'inexact'
+      : 'granted';
+  },
+
+  async requestPermission() {
+    await notifee.requestPermission();
+  },
+
+  openNotificationSettings: () => Linking.openSettings(),
+  openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+  listScheduledIds: () => notifee.getTriggerNotificationIds(),
+
+  async scheduleNotification({ id, title, body, triggerAt, payload }) {
+    await notifee.createChannel(REMINDER_CHANNEL);
+    // The library throws for a timestamp that has passed, as one can during a batch.
+    if (triggerAt <= Date.now()) {
+      return;
+    }
+    await notifee.createTriggerNotification(
+      {
+        id,
+        title: escapeText(title),
+        body: escapeText(body),
+        data: { ...payload },
+        android: {
+          channelId: REMINDER_CHANNEL.id,
+          smallIcon: 'ic_notification',
+        },
+        ios: { sound: 'default' },
+      },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: triggerAt,
+        // The library uses an inexact alarm without permission, and restores alarms after a reboot.
+        alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+  },
+
+  cancelScheduledNotification: id => notifee.cancelTriggerNotification(id),
+  cancelAllNotifications: () => notifee.cancelAllNotifications(),
+
+  subscribeToTaps(listener) {
+    // If the launch tap is unreadable, the app opens on Home.
+    emitLaunchTap().catch(() => undefined);
+    return tapEmitter.subscribe(listener);
+  },
+};

@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import type { ScheduleFormatter } from '../model/calendar/ScheduleFormatter';
 import type { Clock } from './device/Clock';
 import type { Dialogs } from './device/Dialogs';
 import type { Keychain } from './device/Keychain';
@@ -51,4 +52,9 @@ export interface Services extends SyncServices {
   billing: Billing;
   views: NativeViews;
   hideLaunchScreen(): void;
+}
+
+/** An entry point's services, and what `App` adds to them for the stores. */
+export interface StoreServices extends Services {
+  scheduleFormatter: ScheduleFormatter;
 }

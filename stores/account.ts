@@ -1,5 +1,5 @@
 import type { AuthResponse } from '../model/account/credentials';
-import type { Services } from '../services/Services';
+import type { StoreServices } from '../services/Services';
 import {
   openAccountConnection,
   type AccountConnection,
@@ -25,7 +25,7 @@ interface AccountFeatures {
 export type Account = AccountConnection & AccountFeatures;
 
 export async function openAccount(
-  services: Services,
+  services: StoreServices,
   session: AuthResponse,
   onUnauthenticated: () => void,
 ): Promise<Account> {

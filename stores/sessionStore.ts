@@ -8,7 +8,7 @@ import {
   requestSignup,
 } from '../services/api/authApi';
 import { createTaskQueue } from '../services/createTaskQueue';
-import type { Services } from '../services/Services';
+import type { StoreServices } from '../services/Services';
 import { openAccount, type Account } from './account';
 
 const SESSION_SECRET_NAME = 'session';
@@ -31,7 +31,9 @@ export interface SessionState {
   suspendSession(): Promise<void>;
 }
 
-export function createSessionStore(services: Services): StoreApi<SessionState> {
+export function createSessionStore(
+  services: StoreServices,
+): StoreApi<SessionState> {
   const { keychain } = services;
   const anonymousApi = createApiClient(services.httpClient);
   const enqueueTask = createTaskQueue();

@@ -3,6 +3,7 @@ import { buildNewEntry } from '../support/changes';
 import {
   renderApp,
   renderSignedInApp,
+  signOut,
   submitSignIn,
   type RenderedApp,
 } from '../support/renderApp';
@@ -17,14 +18,6 @@ async function addTipsOffline(app: RenderedApp) {
   await app.typeText('Amount', '75');
   await app.pressControl('Save');
   await app.findByText('Offline · 1 change on this phone');
-}
-
-async function signOut(app: RenderedApp) {
-  await app.pressControl('More tab');
-  await app.pressControl('Settings');
-  await app.pressControl(/^Sign out/);
-  await app.answerDialog('Sign out');
-  await app.findByLabelText('Create account');
 }
 
 test('the app restarts with no connection and displays its unsent changes', async () => {

@@ -89,3 +89,11 @@ export async function submitSignIn(
   await app.typeText('Password', password);
   await app.pressControl('Sign in');
 }
+
+export async function signOut(app: RenderedApp) {
+  await app.pressControl('More tab');
+  await app.pressControl('Settings');
+  await app.pressControl(/^Sign out/);
+  await app.answerDialog('Sign out');
+  await app.findByLabelText('Create account');
+}

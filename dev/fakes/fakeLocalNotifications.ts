@@ -1,8 +1,92 @@
-// SKELETON
-import type { LocalNotifications } from '../../services/device/LocalNotifications';
+import { createBufferedEmitter } from '../../services/createBufferedEmitter';
+import type {
+  LocalNotifications,
+  NotificationPayload,
+  NotificationPermission,
+  ScheduledNotification,
+} from '../../services/device/LocalNotifications';
+import {
+  createChoiceControl,
+  type ChoiceControl,
+  type ControllableFake,
+} from './FakeControl';
 
-export interface FakeLocalNotifications extends LocalNotifications {}
+const IOS_PENDING_LIMIT = 64;
+
+export interface FakeLocalNotifications
+  extends LocalNotifications, ControllableFake {
+  permission: ChoiceControl<NotificationPermission>;
+  /** Returns the scheduled notifications, soonest first. */
+  listScheduled(): ScheduledNotification[];
+  tapNotification(payload: NotificationPayload): void;
+}
+
+function describeNotification({
+  triggerAt,
+  title,
+  body,
+}: ScheduledNotification): string {
+  return `${new Date(triggerAt).toISOString()} ${title}: ${body}`;
+}
 
 export function createFakeLocalNotifications(): FakeLocalNotifications {
-  return {};
+  const permission = createChoiceControl('Notification access', [
+    'granted',
+    'inexact',
+    'denied',
+  ]);
+  const notificationsById = new Map<string, ScheduledNotification>();
+  const tapEmitter = createBufferedEmitter<NotificationPayload>();
+
+  const listScheduled = (): ScheduledNotification[] =>
+    [...notificationsById.values()].sort(
+      (left, right) => left.triggerAt - right.triggerAt,
+    );
+
+  const tapNextReminder = (): void => {
+    const [notification] = listScheduled();
+    if (notification) {
+      tapEmitter.emitValue(notification.payload);
+    }
+  };
+
+  const grantPermission = async (): Promise<void> =>
+    permission.setValue('granted');
+
+  return {
+    permission,
+    controls: [
+      permission,
+      {
+        kind: 'action',
+        label: 'Tap the next reminder',
+        runAction: tapNextReminder,
+      },
+      {
+        kind: 'log',
+        label: 'Scheduled reminders',
+        listLines: () => listScheduled().map(describeNotification),
+      },
+    ],
+    listScheduled,
+    tapNotification: tapEmitter.emitValue,
+    getPermission: async () => permission.getValue(),
+    requestPermission: async () => undefined,
+    openNotificationSettings: grantPermission,
+    openExactAlarmSettings: grantPermission,
+    listScheduledIds: async () => [...notificationsById.keys()],
+    async scheduleNotification(notification) {
+      notificationsById.set(notification.id, notification);
+      if (notificationsById.size > IOS_PENDING_LIMIT) {
+        throw new Error(
+          `More than ${IOS_PENDING_LIMIT} notifications are pending`,
+        );
+      }
+    },
+    async cancelScheduledNotification(id) {
+      notificationsById.delete(id);
+    },
+    cancelAllNotifications: async () => notificationsById.clear(),
+    subscribeToTaps: tapEmitter.subscribe,
+  };
 }

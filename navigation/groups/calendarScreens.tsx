@@ -1,4 +1,5 @@
-// SKELETON
+import { FreeDatesScreen } from '../../screens/calendar/FreeDatesScreen';
+import { CalendarSettingsScreen } from '../../screens/calendar/settings/CalendarSettingsScreen';
 import { Stack } from '../Stack';
 
 export type CalendarRoutes = {
@@ -6,4 +7,9 @@ export type CalendarRoutes = {
   FreeDates: { userId: string };
 };
 
-export const CALENDAR_SCREENS = <Stack.Group>{null}</Stack.Group>;
+export const CALENDAR_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="CalendarSettings" component={CalendarSettingsScreen} />
+    <Stack.Screen name="FreeDates" component={FreeDatesScreen} />
+  </Stack.Group>
+);

@@ -1,65 +1,93 @@
-import { addMonths } from 'date-fns/addMonths';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { IconButton } from '../../components/inputs/IconButton';
+import { LinkButton } from '../../components/inputs/LinkButton';
+import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
-import { VirtualList } from '../../components/lists/VirtualList';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SectionNote } from '../../components/layout/SectionNote';
+import { ListRow } from '../../components/lists/ListRow';
 import { ShowRow } from '../../components/shows/ShowRow';
 import { useAccount, useTables } from '../../contexts/AccountContext';
 import { useToday } from '../../contexts/useNow';
-import { formatMonth } from '../../formatters/dates';
+import { formatShortDate } from '../../formatters/dates';
+import { formatShowDate } from '../../formatters/shows';
 import {
-  getIsoMonth,
-  getLocalIsoDate,
-  getLocalNoon,
-} from '../../model/common/isoDate';
+  buildCalendarDays,
+  getCalendarDay,
+} from '../../model/calendar/calendarDays';
+import { groupItems } from '../../model/common/collections';
+import type { IsoDate } from '../../model/common/isoDate';
 import { listUserShows } from '../../model/shows/userShows';
+import { AssistantButton } from '../assistant/AssistantButton';
+import { AvailabilityBar } from './AvailabilityBar';
+import { Legend } from './month/Legend';
+import { MonthGrid } from './month/MonthGrid';
+import { MonthSwitcher } from './month/MonthSwitcher';
 
 export function CalendarScreen(): ReactElement {
+  const navigation = useNavigation();
   const { userId } = useAccount();
-  const tables = useTables('show', 'lineupMember');
-  const [monthOffset, setMonthOffset] = useState(0);
-  const month = getIsoMonth(
-    getLocalIsoDate(addMonths(getLocalNoon(useToday()), monthOffset)),
+  const tables = useTables('show', 'lineupMember', 'availability');
+  const today = useToday();
+  const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
+  const date = selectedDate ?? today;
+  const days = useMemo(
+    () => buildCalendarDays(tables, userId),
+    [tables, userId],
   );
-  const shows = useMemo(
-    () =>
-      listUserShows(tables, userId).filter(
-        show => getIsoMonth(show.date) === month,
-      ),
-    [tables, userId, month],
+  const showsByDate = useMemo(
+    () => groupItems(listUserShows(tables, userId), show => show.date),
+    [tables, userId],
   );
+  const shows = showsByDate.get(date) ?? [];
 
   return (
     <Screen>
       <HeaderPanel
-        title={formatMonth(month)}
+        title="Calendar"
         left={
           <IconButton
-            icon="chevron-left"
-            label="Previous month"
-            onPress={() => setMonthOffset(monthOffset - 1)}
+            icon="calendar-sync-outline"
+            label="Calendar settings"
+            onPress={() => navigation.navigate('CalendarSettings')}
           />
         }
-        right={
-          <IconButton
-            icon="chevron-right"
-            label="Next month"
-            onPress={() => setMonthOffset(monthOffset + 1)}
-          />
-        }
-      />
-      <VirtualList
-        items={shows}
-        renderItem={show => <ShowRow show={show} />}
-        empty={
-          <EmptyState
-            icon="calendar-blank-outline"
-            title="No shows this month"
-            message="Add one from Home."
-          />
-        }
+        right={<AssistantButton />}
+      >
+        <MonthSwitcher selectedDate={date} onSelectDate={setSelectedDate} />
+      </HeaderPanel>
+      <ScrollContent>
+        <MonthGrid
+          days={days}
+          selectedDate={date}
+          onSelectDate={setSelectedDate}
+        />
+        <Legend kinds={['show', 'available', 'busy']} />
+        <SectionHeader title={formatShowDate(date, today)}>
+          {date !== today && (
+            <LinkButton
+              label="Go to today"
+              onPress={() => setSelectedDate(null)}
+            />
+          )}
+        </SectionHeader>
+        {shows.length === 0 && <SectionNote>No shows this day.</SectionNote>}
+        {shows.map(show => (
+          <ShowRow key={show.id} show={show} />
+        ))}
+        <ListRow
+          icon="calendar-plus"
+          title={`Add a show on ${formatShortDate(date)}`}
+          onPress={() =>
+            navigation.navigate('ShowEdit', { initialFields: { date } })
+          }
+        />
+      </ScrollContent>
+      <AvailabilityBar
+        date={date}
+        sharedState={getCalendarDay(days, date).state}
       />
     </Screen>
   );

@@ -1,0 +1,66 @@
+import { waitFor } from '@testing-library/react-native';
+import { buildUpsert } from '../../../model/sync/change';
+import { buildNewShow } from '../../support/changes';
+import { renderSignedInApp } from '../../support/renderApp';
+import { setUpTestServer } from '../../support/testServer';
+import { signUpUser } from '../../support/testUser';
+
+const server = setUpTestServer();
+
+async function openCalendar() {
+  const priya = await signUpUser(server, 'Priya');
+  const show = buildNewShow({ date: '2027-01-15' });
+  await priya.saveChanges(show);
+  const app = await renderSignedInApp(server, priya);
+  await app.pressControl('Calendar tab');
+  return { app, priya, showId: show.recordId };
+}
+
+test('a booked day reads as busy until its show is cancelled', async () => {
+  const { app, priya, showId } = await openCalendar();
+  await app.findByLabelText('Friday, January 15 · 1 show · Busy');
+
+  await priya.saveChanges(buildUpsert('show', showId, { status: 'cancelled' }));
+
+  expect(await app.findByLabelText('Friday, January 15')).toBeOnTheScreen();
+});
+
+test('a booked day can be marked available offline', async () => {
+  const { app } = await openCalendar();
+  app.services.isOnline.setValue(false);
+
+  await app.pressControl(/^Friday, January 15/);
+  await app.pressControl('Available');
+
+  expect(
+    await app.findByLabelText('Friday, January 15 · 1 show · Available'),
+  ).toBeOnTheScreen();
+});
+
+test('a day that was unset can be marked again', async () => {
+  const { app, priya } = await openCalendar();
+  await app.pressControl('Busy');
+  await app.findByLabelText('Friday, January 8 · Busy');
+  await app.pressControl('Unset');
+  await app.findByLabelText('Friday, January 8');
+
+  await app.pressControl('Available');
+
+  await waitFor(async () =>
+    expect(await priya.pullRecords('availability')).toMatchObject([
+      { date: '2027-01-08', state: 'available' },
+    ]),
+  );
+});
+
+test('a new show starts on the chosen day', async () => {
+  const { app } = await openCalendar();
+  await app.pressControl('Next month');
+  await app.pressControl('Saturday, February 20');
+
+  await app.pressControl('Add a show on Feb 20');
+
+  expect(
+    await app.findByLabelText('Date: Sat, Feb 20, 2027'),
+  ).toBeOnTheScreen();
+});

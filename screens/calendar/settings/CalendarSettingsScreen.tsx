@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import {
+  PaddedStack,
+  ScrollContent,
+} from '../../../components/layout/containers';
+import { HeaderPanel } from '../../../components/layout/HeaderPanel';
+import { Screen } from '../../../components/layout/Screen';
+import { CalendarSyncSection } from './CalendarSyncSection';
+import { ReminderSection } from './ReminderSection';
+
+export function CalendarSettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <HeaderPanel title="Calendar Settings" />
+      <ScrollContent>
+        <PaddedStack>
+          <CalendarSyncSection />
+        </PaddedStack>
+        <PaddedStack>
+          <ReminderSection />
+        </PaddedStack>
+      </ScrollContent>
+    </Screen>
+  );
+}
