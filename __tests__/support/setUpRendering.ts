@@ -1,5 +1,9 @@
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} from 'react-native-reanimated';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -7,6 +11,8 @@ jest.mock(
 );
 
 setUpTests();
+// Reanimated warns of each dependency array in react-native-draggable-flatlist, which it ignores.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 20_000 });
 
 // The real server updates the app at any time, not only inside act().

@@ -64,6 +64,8 @@ export default defineConfig(({ mode }) => {
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
+      // The entry point of react-native-draggable-flatlist is TypeScript source.
+      extensions: ['.tsx'],
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
         transform: { define },

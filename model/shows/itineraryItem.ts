@@ -14,5 +14,5 @@ export const itineraryItemFieldsSchema = z.object({
   order: orderSchema,
 });
 
-export type ItineraryItem = OwnedRecord &
-  z.output<typeof itineraryItemFieldsSchema>;
+export type ItineraryItemFields = z.output<typeof itineraryItemFieldsSchema>;
+export type ItineraryItem = OwnedRecord & ItineraryItemFields;

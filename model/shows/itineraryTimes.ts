@@ -1,6 +1,6 @@
 import type { ClockTime } from '../common/clockTime';
-import { compareStrings } from '../common/comparison';
 import { addDaysToIsoDate } from '../common/isoDate';
+import { compareByOrder } from '../common/ordering';
 import { getZonedInstant } from '../common/zonedTime';
 import { countMinutesUntil, DAY_MINUTES, getMinuteOfDay } from './clockMinutes';
 import type { ItineraryItem } from './itineraryItem';
@@ -40,8 +40,7 @@ export function sortItineraryItems(
   return [...items].sort(
     (left, right) =>
       getItemOffset(show, left.time) - getItemOffset(show, right.time) ||
-      left.order - right.order ||
-      compareStrings(left.id, right.id),
+      compareByOrder(left, right),
   );
 }
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { idSchema, orderSchema } from '../common/fieldSchemas';
+import { compareByOrder } from '../common/ordering';
 import type { OwnedRecord } from '../common/ownedRecord';
-import type { SongFields } from './song';
+import { EMPTY_SONG, type SongFields } from './song';
 
 export const setlistEntryFieldsSchema = z.object({
   showId: idSchema,
@@ -11,12 +12,7 @@ export const setlistEntryFieldsSchema = z.object({
 });
 
 /** An entry carries a copy of its song, because lineup members cannot read the owner's library. */
-export const SETLIST_ENTRY_COMPUTED_DEFAULTS: SongFields = {
-  title: '',
-  key: null,
-  bpm: null,
-  lengthSec: null,
-};
+export const SETLIST_ENTRY_COMPUTED_DEFAULTS: SongFields = EMPTY_SONG;
 
 export type SetlistEntry = OwnedRecord &
   z.output<typeof setlistEntryFieldsSchema> &
@@ -24,4 +20,10 @@ export type SetlistEntry = OwnedRecord &
 
 export function getSetlistEntryId(showId: string, songId: string): string {
   return `setlist:${showId}:${songId}`;
+}
+
+export function sortSetlistEntries(
+  entries: readonly SetlistEntry[],
+): SetlistEntry[] {
+  return [...entries].sort(compareByOrder);
 }

@@ -16,9 +16,19 @@ export const songFieldsSchema = z.object({
     z.int(TEMPO_MESSAGE).min(20, TEMPO_MESSAGE).max(400, TEMPO_MESSAGE),
   ),
   lengthSec: allowNull(
-    z.int(LENGTH_MESSAGE).min(1, LENGTH_MESSAGE).max(7_200, LENGTH_MESSAGE),
+    z
+      .int('Enter minutes and two-digit seconds, like 3:45 or 3.45.')
+      .min(1, LENGTH_MESSAGE)
+      .max(7_200, LENGTH_MESSAGE),
   ),
 });
 
 export type SongFields = z.output<typeof songFieldsSchema>;
 export type Song = OwnedRecord & SongFields;
+
+export const EMPTY_SONG: SongFields = {
+  title: '',
+  key: null,
+  bpm: null,
+  lengthSec: null,
+};

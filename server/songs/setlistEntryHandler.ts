@@ -18,6 +18,7 @@ export const setlistEntryHandler: RecordHandler<SetlistEntry> = {
     assertImmutable(upsert, 'songId');
     const song = await authorizeReference(upsert, 'songId', 'song');
     // `copyIntoSetlistEntry` cannot read a song that another device has just deleted.
-    return song ? { ...upsert.next, title: song.title } : upsert.next;
+    const { title, key, bpm, lengthSec } = song ?? upsert.next;
+    return { ...upsert.next, title, key, bpm, lengthSec };
   },
 };
