@@ -14,6 +14,7 @@ import { seedBands } from './seedBands';
 import { seedAvailability } from './seedAvailability';
 import { seedSetlists } from './seedSetlists';
 import { seedInvoices } from './seedInvoices';
+import { seedReceipts } from './seedReceipts';
 import { seedTax } from './seedTax';
 import { seedChats } from './seedChats';
 import { seedFillRequests } from './seedFillRequests';
@@ -28,6 +29,7 @@ const SEED_STEPS = [
   seedAvailability,
   seedSetlists,
   seedInvoices,
+  seedReceipts,
   seedTax,
   seedChats,
   seedFillRequests,
