@@ -1,5 +1,7 @@
 import { categorizeEntry } from '../../../model/money/categorizeEntry';
 import { createCategorySuggester } from '../../../model/money/categorySuggester';
+import { CATEGORIES_BY_KIND } from '../../../model/money/moneyEntry';
+import NOTES_BY_CATEGORY from './labelledNotes.json';
 
 test.each([
   ['matches whole words', 'expense', 'stamps', 'supplies'],
@@ -29,6 +31,21 @@ test.each([
 ])('it %s', (_description, kind, note, expectedCategory) => {
   expect(categorizeEntry({ kind, note, isLinkedToShow: false })).toBe(
     expectedCategory,
+  );
+});
+
+test('over 97% of the model-labelled regression notes get their category', () => {
+  const outcomes = Object.entries(CATEGORIES_BY_KIND).flatMap(
+    ([kind, categories]) =>
+      categories.flatMap(category =>
+        NOTES_BY_CATEGORY[category].map(
+          note => categorizeEntry({ kind, note }) === category,
+        ),
+      ),
+  );
+
+  expect(outcomes.filter(Boolean).length / outcomes.length).toBeGreaterThan(
+    0.97,
   );
 });
 
