@@ -123,7 +123,7 @@ export function listTaxNotices({
     isUnderMinimum &&
       `There’s no self-employment tax, because net earnings for the year are under ${formatCentsCompact(MIN_NET_EARNINGS_CENTS)}.`,
     awaitingPaymentCents > 0 &&
-      `${formatCents(awaitingPaymentCents)} that hasn’t been paid yet is left out. It counts in the year it’s received.`,
+      `${formatCents(awaitingPaymentCents)} of income hasn’t been paid yet, so it’s left out. It counts in the year it’s received.`,
     wageBase.isAssumed &&
       `Gigtill doesn’t have the Social Security wage limit for ${year}, so it uses the closest known limit, ${formatCentsCompact(wageBase.value)}.`,
     entries.some(entry => entry.miles !== null) &&

@@ -12,14 +12,8 @@ import {
   type TaxEstimate,
 } from './estimates';
 import type { TaxPayment } from './taxPayment';
+import type { TaxRecords } from './taxRecords';
 import type { TaxSettingsFields } from './taxSettings';
-
-/** A user's records, of any year. */
-export interface TaxRecords {
-  entries: readonly MoneyEntry[];
-  settings: TaxSettingsFields;
-  payments: readonly TaxPayment[];
-}
 
 export interface PeriodSummary extends PeriodEstimate {
   /** What is unpaid of this and the earlier estimates. It never exceeds the year's `remainingCents`. */

@@ -1,7 +1,7 @@
 import { listDistinct } from '../common/collections';
 import { getIsoYear, type IsoDate } from '../common/isoDate';
 import { getNextPaymentYear } from './paymentPeriods';
-import type { TaxRecords } from './summarizeTaxYear';
+import type { TaxRecords } from './taxRecords';
 
 function listRecordedYears({ entries, payments }: TaxRecords): number[] {
   return listDistinct([

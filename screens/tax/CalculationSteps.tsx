@@ -9,8 +9,12 @@ import { SPACING } from '../../theme/metrics';
 const StepRow = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
-  justify-content: space-between;
   column-gap: ${SPACING.small}px;
+`;
+
+// The automatic margin keeps a value on the right after it wraps.
+const ValueSlot = styled.View`
+  margin-left: auto;
 `;
 
 export function CalculationSteps({
@@ -26,7 +30,9 @@ export function CalculationSteps({
           <View key={label}>
             <StepRow accessible aria-label={`${label}: ${value}`}>
               <StepText $color="textPrimary">{label}</StepText>
-              <StepText $color="textPrimary">{value}</StepText>
+              <ValueSlot>
+                <StepText $color="textPrimary">{value}</StepText>
+              </ValueSlot>
             </StepRow>
             {detail ? <Caption>{detail}</Caption> : null}
           </View>

@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Caption } from '../../components/text';
 import { useTaxRecords } from '../../contexts/tax/useTaxRecords';
 import { useToday } from '../../contexts/useNow';
-import { formatCents } from '../../formatters/money';
+import { formatCentsCompact } from '../../formatters/money';
 import {
   listProfitSteps,
   listTaxNotices,
@@ -59,13 +59,13 @@ export function TaxScreen({
         <FigureRow
           figures={[
             {
-              label: `${year} estimate`,
-              value: formatCents(summary.estimate.totalCents),
+              label: 'Estimate',
+              value: formatCentsCompact(summary.estimate.totalCents),
             },
-            { label: 'Paid', value: formatCents(summary.paidCents) },
+            { label: 'Paid', value: formatCentsCompact(summary.paidCents) },
             {
               label: 'Left to pay',
-              value: formatCents(summary.remainingCents),
+              value: formatCentsCompact(summary.remainingCents),
               color: summary.remainingCents > 0 ? 'warning' : undefined,
             },
           ]}
@@ -75,12 +75,12 @@ export function TaxScreen({
       <ScrollContent>
         <PaddedStack>
           <NextPaymentMessage summary={summary} today={today} />
-          {listTaxNotices(summary).map(notice => (
-            <Caption key={notice}>{notice}</Caption>
-          ))}
         </PaddedStack>
         <QuarterList summary={summary} today={today} />
         <PaddedStack>
+          {listTaxNotices(summary).map(notice => (
+            <Caption key={notice}>{notice}</Caption>
+          ))}
           <HelpDisclosure label="How it’s calculated">
             <CalculationSteps
               steps={listProfitSteps(summary.estimate.profit)}

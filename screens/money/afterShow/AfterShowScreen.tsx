@@ -31,7 +31,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 
 function describeRecorded(entries: readonly MoneyEntry[]): string | undefined {
   return entries.length > 0
-    ? `${formatCents(sumAmounts(entries))} is already recorded. This adds to it.`
+    ? `Adds to the ${formatCents(sumAmounts(entries))} already recorded.`
     : undefined;
 }
 
@@ -97,8 +97,9 @@ function AfterShowForm({ show }: { show: Show }): ReactElement {
       <MilesField
         label="Round trip miles"
         hint={
-          describeRecorded(mileageEntries) ??
-          describeMileage(draft.values.miles, show.date)
+          mileageEntries.length > 0
+            ? 'A drive to this show is already recorded. This adds another.'
+            : describeMileage(draft.values.miles, show.date)
         }
         {...draft.bindField('miles')}
       />
