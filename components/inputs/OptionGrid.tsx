@@ -14,6 +14,7 @@ const Grid = styled.View`
 const Cell = styled(ButtonOutline)<{ $minWidthPercent: number }>`
   min-width: ${({ $minWidthPercent }) => $minWidthPercent}%;
   max-width: 100%;
+  padding: ${SPACING.tiny}px;
 `;
 
 export interface Option<Value> {

@@ -56,6 +56,8 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
   const isoDate = date.dateString;
   const day = getCalendarDay(days, isoDate);
   const isSelected = isoDate === selectedDate;
+  // A cross beside the note would read as a cancelled show.
+  const isBusyWithShow = day.state === 'busy' && day.showCount > 0;
   const DayNumber = isoDate === today ? TodayNumber : Body;
 
   return (
@@ -76,7 +78,9 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
       </DayNumber>
       <SymbolRow>
         {day.showCount > 0 && <DaySymbol kind="show" />}
-        {day.state !== 'unset' && <DaySymbol kind={day.state} />}
+        {day.state !== 'unset' && !isBusyWithShow && (
+          <DaySymbol kind={day.state} />
+        )}
       </SymbolRow>
     </Cell>
   );

@@ -11,7 +11,7 @@ import { ReminderSection } from './ReminderSection';
 export function CalendarSettingsScreen(): ReactElement {
   return (
     <Screen>
-      <HeaderPanel title="Calendar Settings" />
+      <HeaderPanel title="Calendar Sync" />
       <ScrollContent>
         <PaddedStack>
           <CalendarSyncSection />
