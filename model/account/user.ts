@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { roundHomeCoordinate, type Coordinates } from '../common/coordinates';
+import {
+  buildPosition,
+  roundHomeCoordinate,
+  type Coordinates,
+} from '../common/coordinates';
 import {
   allowNull,
   createNameSchema,
@@ -34,4 +38,11 @@ export type User = OwnedRecord & UserFields;
 /** A town that can be a user's home area. */
 export interface Area extends Coordinates {
   name: string;
+}
+
+export function getHomePosition({
+  homeLat,
+  homeLng,
+}: Pick<User, 'homeLat' | 'homeLng'>): Coordinates | null {
+  return buildPosition(homeLat, homeLng);
 }

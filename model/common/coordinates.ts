@@ -47,3 +47,16 @@ export function getBoundingBox(
 export function roundHomeCoordinate(degrees: number): number {
   return Math.round(degrees * 100) / 100;
 }
+
+/** Rounds to 0.05 degrees, about 5 km, for a position that other users see. */
+export function roundPublicPosition({ lat, lng }: Coordinates): Coordinates {
+  return { lat: Math.round(lat * 20) / 20, lng: Math.round(lng * 20) / 20 };
+}
+
+/** Returns null unless both coordinates are set. */
+export function buildPosition(
+  lat: number | null,
+  lng: number | null,
+): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}

@@ -60,7 +60,6 @@ import { taxSettingsFieldsSchema, type TaxSettings } from '../tax/taxSettings';
 import { taxPaymentFieldsSchema, type TaxPayment } from '../tax/taxPayment';
 import type { Chat } from '../chats/chat';
 import type { FillRequest } from '../fill/fillRequest';
-import type { GearPost } from '../gear/gearPost';
 
 /** Every synced record, by its `type` on the wire. */
 export interface RecordMap {
@@ -69,7 +68,6 @@ export interface RecordMap {
   musician: Musician;
   chat: Chat;
   fillRequest: FillRequest;
-  gearPost: GearPost;
   user: User;
   contact: Contact;
   venue: Venue;
@@ -132,7 +130,6 @@ export const EDITABLE_TYPES = Object.keys(EDITABLE_SCHEMAS) as EditableType[];
 const READ_ONLY_TYPES: RecordType[] = [
   'account',
   'subscription',
-  'gearPost',
   'fillRequest',
   'chat',
   'musician',

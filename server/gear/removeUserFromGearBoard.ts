@@ -1,8 +1,11 @@
-// SKELETON
 import type { RecordTransaction } from '../sync/RecordTransaction';
+import { deleteGearPosts, deleteGearReplies } from './gearDeletion';
 
-/** Runs before the account `userId` is deleted: removes its content, and republishes what others see. */
+/** Runs before the account `userId` is deleted: removes its posts and replies, and others' notifications of them. */
 export async function removeUserFromGearBoard(
-  _transaction: RecordTransaction,
-  _userId: string,
-): Promise<void> {}
+  transaction: RecordTransaction,
+  userId: string,
+): Promise<void> {
+  await deleteGearPosts(transaction, { authorId: userId });
+  await deleteGearReplies(transaction, { authorId: userId });
+}

@@ -13,6 +13,8 @@ const MAX_ATTEMPT_COUNT = 5;
 
 type Work<Result> = (transaction: RecordTransaction) => Promise<Result>;
 
+export type CommitContext = Pick<ServerContext, 'database' | 'getNow'>;
+
 interface Commit<Result> {
   result: Result;
   transaction: RecordTransaction;
@@ -20,7 +22,7 @@ interface Commit<Result> {
 }
 
 function commitWork<Result>(
-  context: ServerContext,
+  context: CommitContext,
   actorId: string | null,
   work: Work<Result>,
 ): Promise<Commit<Result>> {
@@ -49,8 +51,9 @@ function commitWork<Result>(
   });
 }
 
-async function commitWithRetries<Result>(
-  context: ServerContext,
+/** Like `runTransaction`, for a process without sockets. Devices get the edits at their next sync. */
+export async function commitWithRetries<Result>(
+  context: CommitContext,
   actorId: string | null,
   work: Work<Result>,
 ): Promise<Commit<Result>> {
