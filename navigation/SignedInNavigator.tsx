@@ -32,7 +32,7 @@ import { CHAT_SCREENS } from './groups/chatScreens';
 import { FILL_SCREENS } from './groups/fillScreens';
 import { GEAR_SCREENS } from './groups/gearScreens';
 import { SMART_ADD_SCREENS } from './groups/smartAddScreens';
-import { LEARN_SCREENS } from './groups/learnScreens';
+import { renderLearnScreens } from './groups/learnScreens';
 import { SUBSCRIPTION_SCREENS } from './groups/subscriptionScreens';
 import { ACCOUNT_SCREENS } from './groups/accountScreens';
 
@@ -78,7 +78,7 @@ export function SignedInNavigator(): ReactElement {
       {FILL_SCREENS}
       {GEAR_SCREENS}
       {SMART_ADD_SCREENS}
-      {LEARN_SCREENS}
+      {renderLearnScreens(SignedInNavigator)}
       {SUBSCRIPTION_SCREENS}
       {ACCOUNT_SCREENS}
     </Stack.Navigator>

@@ -2,17 +2,19 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Icon, type IconName } from '../components/Icon';
 import { useUnreadMessageCount } from '../contexts/chats/useUnreadMessageCount';
+import { WalkthroughContext } from '../contexts/learn/WalkthroughContext';
 import { MoreScreen } from '../screens/home/MoreScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoneyScreen } from '../screens/money/list/MoneyScreen';
 import { FONT_SIZES } from '../theme/metrics';
+import { renderTabButton } from './renderTabButton';
 import type { TabRoutes } from './routes';
 import { useInvitationLinks } from './useInvitationLinks';
 import { useNotificationTaps } from './useNotificationTaps';
@@ -33,15 +35,21 @@ function buildTabOptions(
   };
 }
 
-export function TabNavigator(): ReactElement {
+function ExternalEventListener(): null {
   useInvitationLinks();
   useNotificationTaps();
+  return null;
+}
+
+export function TabNavigator(): ReactElement {
+  const isPractice = useContext(WalkthroughContext) !== null;
   const { colors } = useTheme();
   const unreadCount = useUnreadMessageCount();
   const insets = useSafeAreaInsets();
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
     freezeOnBlur: true,
+    tabBarButton: renderTabButton,
     tabBarLabelPosition: 'below-icon',
     tabBarAllowFontScaling: false,
     tabBarActiveTintColor: colors.accent,
@@ -56,35 +64,38 @@ export function TabNavigator(): ReactElement {
   };
 
   return (
-    <Tabs.Navigator screenOptions={screenOptions}>
-      <Tabs.Screen
-        name="Home"
-        component={HomeScreen}
-        options={buildTabOptions('Home', 'home-outline')}
-      />
-      <Tabs.Screen
-        name="Calendar"
-        component={CalendarScreen}
-        options={buildTabOptions('Calendar', 'calendar-month-outline')}
-      />
-      <Tabs.Screen
-        name="Money"
-        component={MoneyScreen}
-        options={buildTabOptions('Money', 'cash-multiple')}
-      />
-      <Tabs.Screen
-        name="Chats"
-        component={ChatsScreen}
-        options={{
-          ...buildTabOptions('Chats', 'chat-outline'),
-          tabBarBadge: unreadCount || undefined,
-        }}
-      />
-      <Tabs.Screen
-        name="More"
-        component={MoreScreen}
-        options={buildTabOptions('More', 'dots-horizontal')}
-      />
-    </Tabs.Navigator>
+    <>
+      {!isPractice && <ExternalEventListener />}
+      <Tabs.Navigator screenOptions={screenOptions}>
+        <Tabs.Screen
+          name="Home"
+          component={HomeScreen}
+          options={buildTabOptions('Home', 'home-outline')}
+        />
+        <Tabs.Screen
+          name="Calendar"
+          component={CalendarScreen}
+          options={buildTabOptions('Calendar', 'calendar-month-outline')}
+        />
+        <Tabs.Screen
+          name="Money"
+          component={MoneyScreen}
+          options={buildTabOptions('Money', 'cash-multiple')}
+        />
+        <Tabs.Screen
+          name="Chats"
+          component={ChatsScreen}
+          options={{
+            ...buildTabOptions('Chats', 'chat-outline'),
+            tabBarBadge: unreadCount || undefined,
+          }}
+        />
+        <Tabs.Screen
+          name="More"
+          component={MoreScreen}
+          options={buildTabOptions('More', 'dots-horizontal')}
+        />
+      </Tabs.Navigator>
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { useAccount, useRecordState } from '../../contexts/AccountContext';
+import { WalkthroughContext } from '../../contexts/learn/WalkthroughContext';
 import { formatCount } from '../../formatters/text';
 import { SPACING } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
@@ -37,14 +38,18 @@ function StatusLine({ icon, color, text, children }: LineProps): ReactElement {
 }
 
 /** Says whether the server has every change: gold while connecting, and red with Retry. */
-export function SyncStatusIndicator(): ReactElement {
+export function SyncStatusIndicator(): ReactElement | null {
   const navigation = useNavigation();
   const { retrySync } = useAccount();
   const status = useRecordState(state => state.connectionStatus);
   const unsentCount = useRecordState(state => state.unsentCount);
   const rejectionCount = useRecordState(state => state.rejections.length);
   const unsentChanges = formatCount(unsentCount, 'change');
+  const isPractice = useContext(WalkthroughContext) !== null;
 
+  if (isPractice) {
+    return null;
+  }
   if (rejectionCount > 0) {
     return (
       <StatusLine

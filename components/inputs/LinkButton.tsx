@@ -3,7 +3,10 @@ import styled from 'styled-components/native';
 import { Caption } from '../text';
 import { Touchable } from './Touchable';
 
+// The negative margin keeps the text aligned with its neighbors.
 const TouchArea = styled(Touchable)`
+  margin: 0px -8px;
+  padding: 0px 8px;
   min-width: 44px;
   min-height: 44px;
   align-self: flex-start;

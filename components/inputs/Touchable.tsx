@@ -1,4 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,6 +11,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useWalkthroughControl } from '../../contexts/learn/WalkthroughContext';
+import { targetStyle } from '../learn/targetStyle';
+import { useScrollIntoView } from '../learn/useScrollIntoView';
 
 const styles = StyleSheet.create({ dimmed: { opacity: 0.5 } });
 
@@ -25,15 +33,29 @@ export function Touchable({
   disabled,
   ...props
 }: Props): ReactElement {
+  const viewRef = useRef<ComponentRef<typeof Pressable>>(null);
+  const { run, step, isInert } = useWalkthroughControl(label);
+  useScrollIntoView(viewRef, step !== undefined);
+
+  const handlePress = (): void => {
+    if (!isInert) {
+      onPress();
+      run?.completeStep();
+    }
+  };
+
   return (
     <Pressable
+      ref={viewRef}
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => {
-        onPress();
-      }}
-      style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        style,
+        step && targetStyle,
+        (pressed || disabled) && styles.dimmed,
+      ]}
       {...props}
     />
   );

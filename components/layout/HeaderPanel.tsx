@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { WalkthroughContext } from '../../contexts/learn/WalkthroughContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { IconButton } from '../inputs/IconButton';
+import { WalkthroughBanner } from '../learn/WalkthroughBanner';
 import { Title } from '../text';
 import { Fill } from './containers';
 
@@ -55,8 +57,10 @@ export function HeaderPanel({
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const walkthroughRun = useContext(WalkthroughContext);
   return (
     <Panel $topInset={insets.top}>
+      {walkthroughRun && <WalkthroughBanner run={walkthroughRun} />}
       <TitleRow>
         <Corner>{left}</Corner>
         <Fill>

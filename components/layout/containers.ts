@@ -23,9 +23,4 @@ export const PaddedStack = styled.View`
   gap: ${SPACING.medium}px;
 `;
 
-/** The scrolling body of a screen. Its rows span the full width. */
-export const ScrollContent = styled.ScrollView.attrs({
-  keyboardShouldPersistTaps: 'handled' as const,
-})`
-  flex: 1;
-`;
+export { ScrollContent } from './ScrollContent';

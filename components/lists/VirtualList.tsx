@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { SectionHeader } from '../layout/SectionHeader';
+import { ScrollViewGetterContext } from '../learn/useScrollIntoView';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -22,6 +23,12 @@ export function VirtualList<Item extends { id: string }>({
   footer,
   empty,
 }: Props<Item>): ReactElement {
+  const listRef = useRef<FlatList<Item>>(null);
+  const getScrollView = useCallback(
+    () => listRef.current?.getNativeScrollRef() ?? null,
+    [],
+  );
+
   const renderRow = ({
     item,
     index,
@@ -43,19 +50,22 @@ export function VirtualList<Item extends { id: string }>({
   };
 
   return (
-    <FlatList
-      data={items}
-      keyExtractor={item => item.id}
-      renderItem={renderRow}
-      ListHeaderComponent={<>{header}</>}
-      ListFooterComponent={
-        <>
-          {items.length === 0 && empty}
-          {footer}
-        </>
-      }
-      keyboardShouldPersistTaps="handled"
-      windowSize={5}
-    />
+    <ScrollViewGetterContext value={getScrollView}>
+      <FlatList
+        ref={listRef}
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={renderRow}
+        ListHeaderComponent={<>{header}</>}
+        ListFooterComponent={
+          <>
+            {items.length === 0 && empty}
+            {footer}
+          </>
+        }
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+      />
+    </ScrollViewGetterContext>
   );
 }

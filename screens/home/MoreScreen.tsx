@@ -80,11 +80,15 @@ export function MoreScreen(): ReactElement {
         />
         <SectionHeader title="App" />
         <LinkRow
+          icon="school-outline"
+          title="Learn"
+          onPress={() => navigation.navigate('Learn')}
+        />
+        <LinkRow
           icon="star-outline"
           title="Subscription"
           onPress={() => navigation.navigate('Subscription')}
         />
-
         <LinkRow
           icon="cog-outline"
           title="Settings"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Button } from '../../components/inputs/Button';
 import { LinkButton } from '../../components/inputs/LinkButton';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ShowRow } from '../../components/shows/ShowRow';
@@ -26,7 +27,13 @@ export function NextShows(): ReactElement {
         icon="microphone-variant"
         title="No shows yet"
         message="Add your next gig, and it appears here."
-      />
+      >
+        <Button
+          label="Learn"
+          icon="school-outline"
+          onPress={() => navigation.navigate('Learn')}
+        />
+      </EmptyState>
     );
   }
   return (

@@ -1,0 +1,28 @@
+import {
+  useCallback,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+import styled from 'styled-components/native';
+import { ScrollViewGetterContext } from '../learn/useScrollIntoView';
+
+const FillingScrollView = styled.ScrollView`
+  flex: 1;
+`;
+
+/** The scrolling body of a screen. Its rows span the full width. */
+export function ScrollContent(props: ScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const getScrollView = useCallback(() => scrollViewRef.current, []);
+  return (
+    <ScrollViewGetterContext value={getScrollView}>
+      <FillingScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        {...props}
+      />
+    </ScrollViewGetterContext>
+  );
+}

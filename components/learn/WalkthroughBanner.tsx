@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import {
+  WalkthroughContext,
+  type WalkthroughRun,
+} from '../../contexts/learn/WalkthroughContext';
+import { SPACING } from '../../theme/metrics';
+import { LinkButton } from '../inputs/LinkButton';
+import { Fill, Row } from '../layout/containers';
+import { Body, Label, RowTitle } from '../text';
+
+const Box = styled.View`
+  margin: ${SPACING.small}px ${SPACING.small}px 0px;
+  padding: 0px 12px ${SPACING.small}px;
+  border: 2px solid ${({ theme }) => theme.colors.highlight};
+  border-radius: 4px;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
+
+const SpacedRow = styled(Row)`
+  gap: ${SPACING.medium}px;
+`;
+
+/** The instruction of the current step, above the screen that it refers to. */
+export function WalkthroughBanner({
+  run,
+}: {
+  run: WalkthroughRun;
+}): ReactElement {
+  const { steps, conclusion } = run.walkthrough;
+  const step = steps.at(run.stepIndex);
+  // The context is reset, because the banner's own controls must always respond.
+  return (
+    <WalkthroughContext value={null}>
+      <Box>
+        <SpacedRow>
+          <Fill>
+            <Label $color="warning">
+              {step
+                ? `Practice · ${run.stepIndex + 1} of ${steps.length}`
+                : 'Practice · done'}
+            </Label>
+          </Fill>
+          <LinkButton label="Restart" onPress={run.restart} />
+          <LinkButton label={step ? 'Leave' : 'Finish'} onPress={run.exit} />
+        </SpacedRow>
+        <Body aria-live="polite">{step?.instruction ?? conclusion}</Body>
+        {step?.text ? (
+          <SpacedRow>
+            <Fill>
+              <RowTitle>{step.text}</RowTitle>
+            </Fill>
+            <LinkButton label="Type it for me" onPress={run.requestAutofill} />
+          </SpacedRow>
+        ) : null}
+      </Box>
+    </WalkthroughContext>
+  );
+}
