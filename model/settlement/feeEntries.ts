@@ -24,7 +24,10 @@ interface Charge {
  */
 type InstallmentState = 'open' | 'received' | 'overridden';
 
-type Installment = FeeInstallment & Charge & { state: InstallmentState };
+interface Installment extends Charge {
+  bookedCents: number;
+  state: InstallmentState;
+}
 
 const EMPTY_CHARGE: Charge = { portionCents: 0, paidDate: null };
 
@@ -137,7 +140,8 @@ export function writeFeeEntries(
       });
     }
     depositCents = Math.max(0, depositCents - (portionCents - bookedCents));
-    feeInstallments.push({ portionCents, bookedCents });
+    const createdAt = show.feeInstallments[index]?.createdAt ?? show.updatedAt;
+    feeInstallments.push({ portionCents, bookedCents, createdAt });
   }
   const hasCharge = feeInstallments.some(
     ({ portionCents }) => portionCents > 0,

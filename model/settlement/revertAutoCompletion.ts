@@ -1,5 +1,6 @@
 import type { Show } from '../shows/show';
 import type { RecordSet } from '../sync/RecordSet';
+import { isEntryOverridden } from './generatedEntries';
 import { getFeeEntryId } from './generatedIds';
 
 const COMPLETION_INPUTS = [
@@ -10,6 +11,24 @@ const COMPLETION_INPUTS = [
   'setEnd',
   'timeZone',
 ] as const;
+
+/** Returns whether the completion at `autoCompletedAt` booked the fee, and the user left its entry alone. */
+function isFeeOnlyAssumed(
+  records: RecordSet,
+  { id, feeInstallments }: Show,
+  autoCompletedAt: number,
+): boolean {
+  const [installment] = feeInstallments;
+  if (feeInstallments.length !== 1 || installment.createdAt < autoCompletedAt) {
+    return false;
+  }
+  // A fee that deposits cover in full has no entry.
+  const entry = records.getRecord('moneyEntry', getFeeEntryId(id));
+  return (
+    !isEntryOverridden(entry, installment.bookedCents) &&
+    !entry?.isAwaitingPayment
+  );
+}
 
 /**
  * Handles a show edit that was made at `changedAt`, before the show completed automatically,
@@ -22,28 +41,24 @@ export function revertAutoCompletion(
   next: Show,
   changedAt: number,
 ): Show {
-  const isStatusChanged = next.status !== previous.status;
+  const { autoCompletedAt } = previous;
   const isLateEdit =
-    previous.autoCompletedAt !== null &&
-    changedAt < previous.autoCompletedAt &&
+    autoCompletedAt !== null &&
+    changedAt < autoCompletedAt &&
     COMPLETION_INPUTS.some(field => next[field] !== previous[field]);
   if (!isLateEdit) {
-    return isStatusChanged ? { ...next, autoCompletedAt: null } : next;
+    return next;
   }
 
+  const isStatusSetByUser = next.autoCompletedAt === null;
   const reverted: Show = {
     ...next,
-    status: isStatusChanged ? next.status : 'booked',
+    status: isStatusSetByUser ? next.status : 'booked',
     autoCompletedAt: null,
   };
-  const feeEntry = records.getRecord('moneyEntry', getFeeEntryId(next.id));
-  const isFeeOnlyAssumed =
-    next.feeInstallments.length === 1 &&
-    feeEntry?.isGenerated &&
-    !feeEntry.isAwaitingPayment;
-  if (!isFeeOnlyAssumed) {
+  if (!isFeeOnlyAssumed(records, next, autoCompletedAt)) {
     return reverted;
   }
-  records.removeRecord('moneyEntry', feeEntry.id);
+  records.removeRecord('moneyEntry', getFeeEntryId(next.id));
   return { ...reverted, feeInstallments: [] };
 }

@@ -43,6 +43,8 @@ export interface FeeInstallment {
   portionCents: number;
   /** The amount of the entry when it was last generated, or 0 if there is none. */
   bookedCents: number;
+  /** The show's `updatedAt` when this part was first booked. */
+  createdAt: number;
 }
 
 interface ShowComputedFields {

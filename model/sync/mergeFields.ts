@@ -92,6 +92,8 @@ export function mergeFields(
     ownerId: userId,
     ...(previous ?? COMPUTED_DEFAULTS[type]),
     ...result.data,
+    // A status that the user set is not automatic, even if the timer set the same one first.
+    ...(type === 'show' && 'status' in fields && { autoCompletedAt: null }),
     updatedAt: Math.max(updatedAt, previous?.updatedAt ?? 0),
   } as EditableRecord;
 }
