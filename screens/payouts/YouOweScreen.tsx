@@ -2,8 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { useAccount, useTables } from '../../contexts/AccountContext';
 import { useToday } from '../../contexts/useNow';
-import { formatShowDate } from '../../formatters/shows';
-import { joinDetails } from '../../formatters/text';
+import { formatBalanceDate } from '../../formatters/payouts';
 import { listOwedByUser, listPaidByUser } from '../../model/payouts/payables';
 import { BalanceScreen } from './BalanceScreen';
 import { OpenShowButton } from './OpenShowButton';
@@ -27,10 +26,7 @@ export function YouOweScreen(): ReactElement {
       renderItem={payout => (
         <PayoutRow
           payout={payout}
-          detail={joinDetails(
-            payout.showName,
-            formatShowDate(payout.showDate, today),
-          )}
+          detail={`${formatBalanceDate(payout.showDate, today)}\n${payout.showName}`}
           isInitiallyExpanded={payout.status === 'pending'}
         >
           <OpenShowButton showId={payout.showId} />

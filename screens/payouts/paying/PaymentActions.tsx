@@ -51,20 +51,6 @@ export function PaymentActions({ payout }: { payout: Payout }): ReactElement {
 
   return (
     <>
-      <Stack>
-        <CopyableValue
-          label="Amount"
-          value={formatCents(payout.amountCents)}
-          clipboardText={formatDecimalDollars(payout.amountCents)}
-        />
-        {links.map(({ method, handle }) => (
-          <CopyableValue
-            key={method}
-            label={PAYOUT_METHOD_LABELS[method]}
-            value={handle}
-          />
-        ))}
-      </Stack>
       {payout.status === 'pending' ? (
         <Stack>
           <StatusMessage
@@ -99,6 +85,20 @@ export function PaymentActions({ payout }: { payout: Payout }): ReactElement {
           <MarkPayoutsPaidButton payouts={[payout]} />
         </Stack>
       )}
+      <Stack>
+        <CopyableValue
+          label="Amount"
+          value={formatCents(payout.amountCents)}
+          clipboardText={formatDecimalDollars(payout.amountCents)}
+        />
+        {links.map(({ method, handle }) => (
+          <CopyableValue
+            key={method}
+            label={PAYOUT_METHOD_LABELS[method]}
+            value={handle}
+          />
+        ))}
+      </Stack>
     </>
   );
 }

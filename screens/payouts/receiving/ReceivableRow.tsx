@@ -6,8 +6,7 @@ import { useAccount, useTables } from '../../../contexts/AccountContext';
 import { useToday } from '../../../contexts/useNow';
 import { useSaveChanges } from '../../../contexts/useSaveChanges';
 import { formatCents } from '../../../formatters/money';
-import { describePayout } from '../../../formatters/payouts';
-import { formatShowDate } from '../../../formatters/shows';
+import { describePayout, formatBalanceDate } from '../../../formatters/payouts';
 import { joinDetails } from '../../../formatters/text';
 import { buildEntryPaidChanges } from '../../../model/payouts/buildFeePaidChanges';
 import type { Receivable } from '../../../model/payouts/receivables';
@@ -64,16 +63,17 @@ export function ReceivableRow({ receivable }: Props): ReactElement {
   const today = useToday();
   const status = STATUS_APPEARANCES[receivable.status];
   const title = description || payerName || 'Income';
+  const statusLine = joinDetails(status.label, formatBalanceDate(date, today));
   return (
     <ExpandableRow
       icon={status.icon}
       iconColor={status.color}
       title={title}
-      subtitle={joinDetails(
-        status.label,
-        payerName !== title && payerName,
-        formatShowDate(date, today),
-      )}
+      subtitle={
+        payerName && payerName !== title
+          ? `${statusLine}\n${payerName}`
+          : statusLine
+      }
       value={formatCents(amountCents)}
     >
       <Stack>
