@@ -5,9 +5,12 @@ import { createPhoneServices } from './platform/createPhoneServices';
 
 let services;
 
-/** The native projects pass their `GIGTILL_SERVER_URL` build setting as the prop `serverUrl`. */
-function PhoneApp({ serverUrl }) {
-  services ??= createPhoneServices(serverUrl);
+/**
+ * The native projects pass their `GIGTILL_SERVER_URL` build setting as the prop `serverUrl`.
+ * Android also passes `hasMapsKey`: whether the build has a Google Maps key.
+ */
+function PhoneApp({ serverUrl, hasMapsKey = false }) {
+  services ??= createPhoneServices(serverUrl, hasMapsKey);
   return <App services={services} />;
 }
 

@@ -1,10 +1,10 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import type { CalendarDay, DayState } from '../model/calendar/calendarDays';
 import type { EventContent } from '../model/calendar/calendarEvent';
 import type { EventSource } from '../model/calendar/eventSource';
 import type { Reminder } from '../model/calendar/listReminders';
 import type { ScheduleFormatter } from '../model/calendar/ScheduleFormatter';
 import type { IsoDate } from '../model/common/isoDate';
+import { getZonedClockTime } from '../model/common/zonedTime';
 import { sortItineraryItems } from '../model/shows/itineraryTimes';
 import { getShowName } from '../model/shows/show';
 import { getSetEndInstant, getSetStartInstant } from '../model/shows/showTimes';
@@ -69,7 +69,7 @@ function describeReminder(
   { show, leadTimeHours, firstCallAt }: Reminder,
   viewerTimeZone: string,
 ): { title: string; body: string } {
-  const callTime = formatInTimeZone(firstCallAt, show.timeZone, 'HH:mm');
+  const callTime = getZonedClockTime(firstCallAt, show.timeZone);
   return {
     title: `${getShowName(show)} in ${leadTimeHours} hours`,
     body: joinDetails(

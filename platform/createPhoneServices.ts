@@ -22,9 +22,12 @@ import { PhoneCamera } from './views/PhoneCamera';
 import { phonePush } from './phonePush';
 import { phoneBiometrics } from './phoneBiometrics';
 import { phoneBilling } from './phoneBilling';
-import { PhoneMap } from './views/PhoneMap';
+import { selectPhoneMap } from './views/PhoneMap';
 
-export function createPhoneServices(serverUrl: string): Services {
+export function createPhoneServices(
+  serverUrl: string,
+  hasMapsKey: boolean,
+): Services {
   const isForeground = createForegroundFlag();
   return {
     serverUrl,
@@ -51,7 +54,7 @@ export function createPhoneServices(serverUrl: string): Services {
     views: {
       DateTimePicker: PhoneDateTimePicker,
       Camera: PhoneCamera,
-      Map: PhoneMap,
+      Map: selectPhoneMap(hasMapsKey),
       SkeletonList: PhoneSkeletonList,
     },
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),

@@ -36,3 +36,10 @@ export function getZonedInstant(
 export function getZonedIsoDate(instant: number, timeZone: string): IsoDate {
   return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
 }
+
+export function getZonedClockTime(
+  instant: number,
+  timeZone: string,
+): ClockTime {
+  return formatInTimeZone(instant, timeZone, 'HH:mm');
+}

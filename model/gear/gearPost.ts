@@ -6,7 +6,7 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from '../common/fieldSchemas';
-import { DAY_MS } from '../common/isoDate';
+import { DAY_MS, HOUR_MS } from '../common/isoDate';
 
 export const GEAR_RADIUS_KM = 25;
 export const MAX_ITEM_LENGTH = 80;
@@ -45,6 +45,11 @@ export function createGearPostSchema(now: number): z.ZodType<GearPostFields> {
       'Say where you need it.',
     ),
   });
+}
+
+/** Returns the first full hour that is at least three hours after `now`. */
+export function getDefaultDeadline(now: number): string {
+  return new Date((Math.ceil(now / HOUR_MS) + 3) * HOUR_MS).toISOString();
 }
 
 export const gearReplySchema = z.object({

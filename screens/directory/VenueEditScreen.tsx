@@ -9,8 +9,10 @@ import {
 import { RecordEditorScreen } from '../../components/layout/RecordEditorScreen';
 import { useRecord, useTable } from '../../contexts/AccountContext';
 import { useRecordEditor } from '../../contexts/editing/useRecordEditor';
+import { buildPosition } from '../../model/common/coordinates';
 import type { VenueFields } from '../../model/directory/venue';
 import type { ScreenProps } from '../../navigation/routes';
+import { PositionField } from '../map/PositionField';
 import { ContactActions } from './ContactActions';
 
 const EMPTY_VENUE: VenueFields = {
@@ -67,6 +69,13 @@ export function VenueEditScreen({
         label="Round trip miles"
         hint="Filled in for you when you record mileage to this venue."
         {...editor.bindField('roundTripMiles')}
+      />
+      <PositionField
+        label="Map pin"
+        value={buildPosition(editor.values.lat, editor.values.lng)}
+        onChange={position =>
+          editor.setFields(position ?? { lat: null, lng: null })
+        }
       />
       <DirectoryField
         type="contact"

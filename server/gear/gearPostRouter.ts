@@ -1,6 +1,5 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { idSchema } from '../../model/common/fieldSchemas';
 import {
   createGearPostSchema,
   gearReplySchema,
@@ -32,8 +31,8 @@ const REPLIES_PER_USER: RateLimit = {
   windowSeconds: 3600,
 };
 
-// A post's id is part of its notifications' ids, which must satisfy `idSchema` too.
-const idFieldSchema = z.object({ id: idSchema.max(100) });
+// Other users' apps put a post's id in a URL path, where an id such as `..` would change the route.
+const idFieldSchema = z.object({ id: z.uuid() });
 
 export function createGearPostRouter(context: ServerContext): Router {
   const router = Router();

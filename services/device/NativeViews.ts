@@ -20,6 +20,7 @@ export interface SkeletonListProps {
 export interface NativeViews {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Camera: ComponentType<CameraProps>;
-  Map: ComponentType<MapProps>;
+  /** Null in a build that has no map provider. */
+  Map: ComponentType<MapProps> | null;
   SkeletonList: ComponentType<SkeletonListProps>;
 }

@@ -145,6 +145,7 @@ test('another user cannot reuse a post’s id', async () => {
 });
 
 test.each([
+  [{ id: '..' }, 'id: Invalid UUID'],
   [{ item: '  ' }, 'item: Say what you need.'],
   [{ item: 'x'.repeat(81) }, 'item: Use 80 characters or fewer.'],
   [{ item: 'amp\0' }, 'item: This text has a character that can’t be saved.'],

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { removeUserFromGearBoard } from '../../../server/gear/removeUserFromGearBoard';
 import { runTransaction } from '../../../server/sync/runTransaction';
 import {
@@ -52,9 +53,10 @@ test('the author’s reply notifies those who replied', async () => {
 });
 
 test('a resent reply is stored once', async () => {
-  await sendGearReply(dana, postId, { id: 'reply-1' });
+  const id = randomUUID();
+  await sendGearReply(dana, postId, { id });
 
-  const response = await sendGearReply(dana, postId, { id: 'reply-1' });
+  const response = await sendGearReply(dana, postId, { id });
 
   expect(response.status).toBe(204);
   expect(await fetchGearPosts(priya)).toMatchObject([

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StatusMessage } from '../../components/feedback/StatusMessage';
+import { Button } from '../../components/inputs/Button';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { Stack } from '../../components/layout/containers';
+import { useAsyncAction } from '../../contexts/useAsyncAction';
+
+interface Props {
+  label: string;
+  onSend(): Promise<void>;
+}
+
+/** The footer of a form that sends to the server. A failure is displayed above the button. */
+export function SendBar({ label, onSend }: Props): ReactElement {
+  const { runAction, errorMessage } = useAsyncAction();
+  return (
+    <ActionBar>
+      <Stack>
+        {errorMessage && (
+          <StatusMessage tone="error" title="Not sent" detail={errorMessage} />
+        )}
+        <Button
+          label={label}
+          variant="primary"
+          onPress={() => runAction(onSend)}
+        />
+      </Stack>
+    </ActionBar>
+  );
+}
