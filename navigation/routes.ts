@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MoneyEntryFields } from '../model/money/moneyEntry';
 import type { ShowFields } from '../model/shows/show';
+import type { ShowPlan } from '../model/shows/showPlan';
 import type { NetworkRoutes } from './groups/networkScreens';
 import type { InvitationRoutes } from './groups/invitationScreens';
 import type { LineupRoutes } from './groups/lineupScreens';
@@ -57,7 +58,11 @@ export type StackRoutes = AccountRoutes &
 
     Shows: undefined;
     ShowDetail: { showId: string };
-    ShowEdit: { showId?: string; initialFields?: Partial<ShowFields> };
+    ShowEdit: {
+      showId?: string;
+      initialFields?: Partial<ShowFields>;
+      plan?: ShowPlan;
+    };
 
     Directory: undefined;
     VenueEdit: { venueId?: string };

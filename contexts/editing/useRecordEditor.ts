@@ -20,6 +20,8 @@ interface EditorOptions<Type extends EditableType> {
   recordId: string | undefined;
   /** The values of a new record. */
   defaults: EditableFields<Type>;
+  /** Set when `defaults` holds the user's input from another screen, so that leaving asks first. */
+  hasUnsavedDefaults?: boolean;
   /** A stricter schema than the type's own. */
   schema?: z.ZodType<EditableFields<Type>>;
 }
@@ -51,6 +53,7 @@ export function useRecordEditor<Type extends EditableType>({
   type,
   recordId,
   defaults,
+  hasUnsavedDefaults = false,
   schema = EDITABLE_SCHEMAS[type] as unknown as z.ZodType<EditableFields<Type>>,
 }: EditorOptions<Type>): RecordEditor<Type> {
   const { generateId } = useAccount();
@@ -60,7 +63,7 @@ export function useRecordEditor<Type extends EditableType>({
   const record = useRecord(type, id);
   const [isNew] = useState(record === undefined);
   const draft = useDraft<EditableFields<Type>>({ ...defaults, ...record });
-  const leaveScreen = useDiscardGuard(draft.isDirty);
+  const leaveScreen = useDiscardGuard(draft.isDirty || hasUnsavedDefaults);
 
   const validateDraft = (): EditableFields<Type> | null =>
     draft.parseValues(schema);

@@ -19,6 +19,8 @@ export const SHOW_STATUSES = [
 ] as const;
 export type ShowStatus = (typeof SHOW_STATUSES)[number];
 
+export const DEFAULT_SET_START = '20:00';
+
 export const showFieldsSchema = z.object({
   title: shortTextSchema,
   venueId: allowNull(idSchema),

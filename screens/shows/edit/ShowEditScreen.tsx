@@ -1,25 +1,31 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/inputs/Button';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { PaddedStack } from '../../../components/layout/containers';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
 import { ConflictWarnings } from '../../../components/shows/ConflictWarnings';
+import { useAccount } from '../../../contexts/AccountContext';
 import { useServices } from '../../../contexts/AppContext';
 import { useRecordEditor } from '../../../contexts/editing/useRecordEditor';
 import { useToday } from '../../../contexts/useNow';
-import { showFieldsSchema } from '../../../model/shows/show';
+import { DEFAULT_SET_START, showFieldsSchema } from '../../../model/shows/show';
+import {
+  buildShowPlanChanges,
+  EMPTY_SHOW_PLAN,
+} from '../../../model/shows/showPlan';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ShowFormFields } from './ShowFormFields';
+import { ShowPlanFields } from './ShowPlanFields';
 import { useConflictCheck } from './useConflictCheck';
-
-const DEFAULT_SET_START = '20:00';
 
 export function ShowEditScreen({
   navigation,
   route,
 }: ScreenProps<'ShowEdit'>): ReactElement {
   const { showId, initialFields } = route.params;
+  const { generateId } = useAccount();
+  const [plan, setPlan] = useState(route.params.plan ?? EMPTY_SHOW_PLAN);
   const timeZone = useServices().clock.getTimeZone();
   const emptyShow = showFieldsSchema.parse({
     date: useToday(),
@@ -30,11 +36,13 @@ export function ShowEditScreen({
     type: 'show',
     recordId: showId,
     defaults: { ...emptyShow, ...initialFields },
+    hasUnsavedDefaults: route.params.plan !== undefined,
   });
   const { conflicts, checkSchedule, clearConflicts } = useConflictCheck(editor);
 
   const saveShow = async (): Promise<void> => {
-    if (await editor.saveDraft()) {
+    const show = { id: editor.id, venueId: editor.values.venueId };
+    if (await editor.saveDraft(buildShowPlanChanges(plan, show, generateId))) {
       editor.leaveScreen(
         editor.isNew
           ? () => navigation.replace('ShowDetail', { showId: editor.id })
@@ -76,7 +84,9 @@ export function ShowEditScreen({
       hasErrors={editor.hasErrors}
       footer={footer}
     >
-      <ShowFormFields editor={editor} />
+      <ShowFormFields editor={editor} newVenueName={plan.newVenue?.name}>
+        <ShowPlanFields plan={plan} onChange={setPlan} />
+      </ShowFormFields>
     </EditorScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { DateInput } from '../../../components/inputs/DateInput';
 import { DirectoryField } from '../../../components/inputs/DirectoryField';
 import { AmountField } from '../../../components/inputs/NumberField';
@@ -32,11 +32,19 @@ function suggestSetEnd(setStart: ClockTime): ClockTime {
   return buildClockTime((hour + 3) % 24, minute);
 }
 
+interface Props {
+  editor: RecordEditor<'show'>;
+  /** The name of a venue that is created when the show is saved. */
+  newVenueName?: string;
+  /** Displayed below the fee. */
+  children: ReactNode;
+}
+
 export function ShowFormFields({
   editor,
-}: {
-  editor: RecordEditor<'show'>;
-}): ReactElement {
+  newVenueName,
+  children,
+}: Props): ReactElement {
   const { record, values, bindField, setFields } = editor;
   const isFeeBooked = record !== undefined && record.feeInstallments.length > 0;
   return (
@@ -45,7 +53,7 @@ export function ShowFormFields({
       <DirectoryField
         type="venue"
         label="Venue"
-        retainedName={record?.venueName}
+        retainedName={record?.venueName ?? newVenueName}
         {...bindField('venueId')}
       />
       <DateInput label="Date" {...bindField('date')} />
@@ -64,6 +72,7 @@ export function ShowFormFields({
         hint={isFeeBooked ? BOOKED_FEE_HINT : undefined}
         {...bindField('feeCents')}
       />
+      {children}
       <DirectoryField
         type="contact"
         label="Client"
