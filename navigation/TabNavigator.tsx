@@ -5,6 +5,7 @@ import {
 import { useContext, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { formatBadgeCount } from '../components/feedback/CountBadge';
 import { Icon, type IconName } from '../components/Icon';
 import { useUnreadMessageCount } from '../contexts/chats/useUnreadMessageCount';
 import { WalkthroughContext } from '../contexts/learn/WalkthroughContext';
@@ -87,7 +88,8 @@ export function TabNavigator(): ReactElement {
           component={ChatsScreen}
           options={{
             ...buildTabOptions('Chats', 'chat-outline'),
-            tabBarBadge: unreadCount || undefined,
+            tabBarBadge:
+              unreadCount > 0 ? formatBadgeCount(unreadCount) : undefined,
           }}
         />
         <Tabs.Screen

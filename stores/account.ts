@@ -40,7 +40,7 @@ export async function openAccount(
     receipts: startReceipts(services, connection),
     purchases: startPurchases(services, connection),
     pushDelivery: startPushDelivery(services, connection),
-    chats: startChats(services, connection),
+    chats: startChats(connection),
   };
   const resources: AccountResource[] = [connection, ...Object.values(features)];
 

@@ -2,6 +2,7 @@ export const SPACING = { tiny: 4, small: 8, medium: 16, large: 32 };
 
 /** React Native multiplies these by the user's font scale. */
 export const FONT_SIZES = {
+  musicStand: 34,
   title: 30,
   figure: 24,
   body: 20,

@@ -19,6 +19,13 @@ const CountText = styled(Caption)`
   font-weight: 700;
 `;
 
+/** Returns `3`, or `99+` for a count that would not fit a badge. */
+export function formatBadgeCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT
+    ? `${MAX_DISPLAYED_COUNT}+`
+    : String(count);
+}
+
 /** An unread count. The control around it carries the accessible label. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) {
@@ -31,7 +38,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
         $align="center"
         maxFontSizeMultiplier={1.2}
       >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </CountText>
     </Circle>
   );

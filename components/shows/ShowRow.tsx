@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import styled from 'styled-components/native';
 import { useAccount, useTable } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/AppContext';
 import { formatIsoDate } from '../../formatters/dates';
@@ -10,12 +9,7 @@ import { formatCount, joinDetails } from '../../formatters/text';
 import type { LineupMember } from '../../model/lineup/lineupMember';
 import { getShowName, type Show } from '../../model/shows/show';
 import { ListRow } from '../lists/ListRow';
-import { Figure, Label } from '../text';
-
-const DateColumn = styled.View`
-  min-width: 40px;
-  align-items: center;
-`;
+import { ShowDate } from './ShowDate';
 
 /** Returns what is unsettled about a show for `userId`, or null. */
 function describeOpenState(
@@ -56,12 +50,7 @@ export const ShowRow = memo(function ShowRowContent({
 
   return (
     <ListRow
-      leading={
-        <DateColumn>
-          <Label>{formatIsoDate(show.date, 'MMM')}</Label>
-          <Figure>{formatIsoDate(show.date, 'd')}</Figure>
-        </DateColumn>
-      }
+      leading={<ShowDate date={show.date} />}
       title={getShowName(show)}
       subtitle={joinDetails(
         `${formatIsoDate(show.date, 'EEE')} ${formatSetTimes(show, clock.getTimeZone())}`,

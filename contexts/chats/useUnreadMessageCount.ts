@@ -1,4 +1,19 @@
-// SKELETON
+import { useMemo } from 'react';
+import { countUnreadMessages } from '../../model/chats/unreadMessages';
+import { useAccount, useTable } from '../AccountContext';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  const { userId } = useAccount();
+  const chats = useTable('chat');
+  const markers = useTable('readMarker');
+  return useMemo(
+    () =>
+      chats
+        .listAll()
+        .reduce(
+          (count, chat) => count + countUnreadMessages(markers, userId, chat),
+          0,
+        ),
+    [chats, markers, userId],
+  );
 }

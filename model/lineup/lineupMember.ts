@@ -11,8 +11,8 @@ import type { OwnedRecord } from '../common/ownedRecord';
 
 export const PAYMENT_ROLES = [
   'paidByLeader',
-  'payer',
   'paidByVenue',
+  'payer',
   'unpaid',
 ] as const;
 export type PaymentRole = (typeof PAYMENT_ROLES)[number];

@@ -59,6 +59,7 @@ import {
 import { taxSettingsFieldsSchema, type TaxSettings } from '../tax/taxSettings';
 import { taxPaymentFieldsSchema, type TaxPayment } from '../tax/taxPayment';
 import type { Chat } from '../chats/chat';
+import { readMarkerFieldsSchema, type ReadMarker } from '../chats/readMarker';
 import type { FillRequest } from '../fill/fillRequest';
 
 /** Every synced record, by its `type` on the wire. */
@@ -88,6 +89,7 @@ export interface RecordMap {
   invoiceSettings: InvoiceSettings;
   taxSettings: TaxSettings;
   taxPayment: TaxPayment;
+  readMarker: ReadMarker;
   notification: Notification;
 }
 
@@ -113,6 +115,7 @@ export const EDITABLE_SCHEMAS = {
   invoiceSettings: invoiceSettingsFieldsSchema,
   taxSettings: taxSettingsFieldsSchema,
   taxPayment: taxPaymentFieldsSchema,
+  readMarker: readMarkerFieldsSchema,
   notification: notificationFieldsSchema,
 };
 

@@ -32,7 +32,7 @@ export function BandEditScreen({
       {
         title: 'Delete this band?',
         message:
-          'It goes for every member. Lineups that it filled stay as they are.',
+          'It goes for every member, with its chat. Lineups that it filled stay as they are.',
         confirmLabel: 'Delete',
       },
       [buildDelete('band', editor.id)],

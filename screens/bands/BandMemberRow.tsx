@@ -29,7 +29,7 @@ export function BandMemberRow({
       {
         title: `Remove ${member.name}?`,
         message:
-          'They leave the band, and stay on any show they’re booked for.',
+          'They leave the band and its chat, and stay on any show they’re booked for.',
         confirmLabel: 'Remove',
       },
       [buildDelete('bandMember', member.id)],

@@ -15,6 +15,7 @@ import { formatTerms } from '../../formatters/lineup';
 import type { BandMember } from '../../model/bands/bandMember';
 import type { BandRoster } from '../../model/bands/bandRoster';
 import { buildUpsert } from '../../model/sync/change';
+import { ChatButton } from '../chats/ChatButton';
 import { describeLeaderRow, describeMemberRow } from '../lineup/memberRows';
 
 interface Props extends BandRoster {
@@ -73,8 +74,10 @@ export function BandMemberView({
       </ScrollContent>
       <SyncStatusIndicator />
       <ActionBar>
-        {isInvited && (
+        {isInvited ? (
           <Button label="Accept" variant="primary" onPress={acceptInvitation} />
+        ) : (
+          <ChatButton type="band" parentId={band.id} />
         )}
         <Button label={leaveLabel} variant="destructive" onPress={leaveBand} />
       </ActionBar>

@@ -8,6 +8,7 @@ import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/lists/VirtualList';
 import type { BandRoster } from '../../model/bands/bandRoster';
+import { ChatButton } from '../chats/ChatButton';
 import { AddPlayerButton } from '../lineup/players/AddPlayerButton';
 import { BandMemberRow } from './BandMemberRow';
 
@@ -42,6 +43,7 @@ export function BandOwnerView({ band, members }: BandRoster): ReactElement {
         <AddPlayerButton
           rosterKey={{ memberType: 'bandMember', parentId: band.id }}
         />
+        <ChatButton type="band" parentId={band.id} />
       </ActionBar>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { AssistantButton } from '../assistant/AssistantButton';
+import { UnreadMessagesRow } from '../chats/UnreadMessagesRow';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { OwedTotals } from '../payouts/OwedTotals';
 import { SmartAddField } from '../smartAdd/SmartAddField';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
         <OwedTotals />
       </HeaderPanel>
       <ScrollContent>
+        <UnreadMessagesRow />
         <NextShows />
       </ScrollContent>
       <SyncStatusIndicator />

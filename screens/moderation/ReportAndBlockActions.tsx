@@ -36,7 +36,7 @@ export function ReportAndBlockActions({
       {
         title: `Block ${author.name}?`,
         message:
-          'You won’t get their invitations, requests or gear posts. They aren’t told, and you can unblock them later.',
+          'You won’t get their messages, invitations, requests or gear posts. They aren’t told, and you can unblock them later.',
         confirmLabel: 'Block',
       },
       [

@@ -1,4 +1,5 @@
 import type { Band } from '../../model/bands/band';
+import { syncBandChat } from '../chats/syncBandChat';
 import type { RecordHandler } from '../sync/RecordHandler';
 import { readBandMembers } from './lockBand';
 import { publishBand } from './publishBand';
@@ -18,6 +19,7 @@ export const bandHandler: RecordHandler<Band> = {
       memberIds.forEach(id =>
         transaction.records.removeRecord('bandMember', id),
       );
+      await syncBandChat(transaction, bandId, undefined);
     }
     publishBand(transaction, {
       before: previous && { band: previous, members },

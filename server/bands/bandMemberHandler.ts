@@ -9,6 +9,7 @@ import type { BandRoster } from '../../model/bands/bandRoster';
 import { isSamePlayer } from '../../model/lineup/player';
 import { describePayerConflict } from '../../model/lineup/terms';
 import { MutationError } from '../../model/sync/MutationError';
+import { syncBandChat } from '../chats/syncBandChat';
 import {
   findReachableUser,
   UNREACHABLE_MESSAGE,
@@ -139,6 +140,9 @@ export const bandMemberHandler: RecordHandler<BandMember> = {
     const otherMembers = after.members.filter(member => member.id !== id);
     const members = previous ? [...otherMembers, previous] : otherMembers;
     publishBand(transaction, { before: { band, members }, after });
+    if (hasChangedField(write, 'status')) {
+      await syncBandChat(transaction, bandId, after);
+    }
 
     if (next?.userId === null) {
       await inviteLinkedMember(transaction, next);

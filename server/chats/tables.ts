@@ -1,19 +1,15 @@
+import type { Chat } from '../../model/chats/chat';
+import type { Message } from '../../model/chats/message';
+
+export type ChatRow = Pick<Chat, 'id' | 'showId' | 'bandId' | 'lastSequence'>;
+
 export interface ChatTables {
-  chats: {
-    id: string;
-    showId: string | null;
-    bandId: string | null;
-    /** The sequence number of the latest message, or 0. */
-    lastSequence: number;
-  };
-  chatMembers: { chatId: string; userId: string; readSequence: number };
-  messages: {
-    id: string;
+  chats: ChatRow;
+  chatMembers: {
     chatId: string;
-    sequence: number;
-    senderId: string;
-    clientId: string;
-    text: string;
-    sentAt: string;
+    userId: string;
+    /** The chat's `lastSequence` when the user joined. Earlier messages are readable, but not unread. */
+    joinedSequence: number;
   };
+  messages: Omit<Message, 'senderName'>;
 }

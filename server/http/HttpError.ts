@@ -12,6 +12,15 @@ export class HttpError extends Error {
   }
 }
 
+/** Returns the answer to an unexpected failure, whose own message must not reach a client. */
+export function createInternalError(): HttpError {
+  return new HttpError(
+    500,
+    'internal',
+    'Gigtill had a problem. Please try again.',
+  );
+}
+
 /** Returns `input` parsed by `schema`, or throws a 400 that names the first invalid field. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,

@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { HttpError } from './HttpError';
+import { createInternalError, HttpError } from './HttpError';
 import { RateLimitError } from './rateLimiter';
 
 export function rejectUnknownRoute(): never {
@@ -44,11 +44,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       error instanceof HttpError ? error : convertRequestError(error);
     if (!refusal) {
       logger.error({ error }, 'Request failed');
-      refusal = new HttpError(
-        500,
-        'internal',
-        'Gigtill had a problem. Please try again.',
-      );
+      refusal = createInternalError();
     }
     if (refusal instanceof RateLimitError) {
       response.set('Retry-After', String(refusal.retryAfterSeconds));

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { ReportTarget } from '../../model/moderation/report';
 import { buildUpsert } from '../../model/sync/change';
+import { lockChats } from '../chats/chatMembers';
+import { publishChat } from '../chats/chatViews';
 import { deleteGearPosts, deleteGearReplies } from '../gear/gearDeletion';
 import { removeNotifications } from '../notifications/removeNotifications';
 import { applyMutation } from '../sync/applyMutation';
@@ -18,6 +20,8 @@ async function redactMessage(
     .returning('chatId')
     .executeTakeFirst();
   if (message) {
+    const [chat] = await lockChats(transaction.database, [message.chatId]);
+    await publishChat(transaction, chat);
     await removeNotifications(transaction, ['chatMessage'], [message.chatId]);
   }
 }

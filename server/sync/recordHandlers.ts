@@ -1,6 +1,7 @@
 import type { EditableType, RecordMap } from '../../model/sync/recordTypes';
 import { userHandler } from '../auth/userHandler';
 import { availabilityHandler } from '../calendar/availabilityHandler';
+import { readMarkerHandler } from '../chats/readMarkerHandler';
 import { contactHandler } from '../directory/contactHandler';
 import { venueHandler } from '../directory/venueHandler';
 import { invoiceHandler } from '../invoices/invoiceHandler';
@@ -45,5 +46,6 @@ export const RECORD_HANDLERS: {
   invoiceSettings: invoiceSettingsHandler,
   taxSettings: taxSettingsHandler,
   taxPayment: taxPaymentHandler,
+  readMarker: readMarkerHandler,
   notification: notificationHandler,
 };

@@ -27,6 +27,7 @@ export const RECORD_TABLE_NAMES = {
   invoiceSettings: 'invoiceSettings',
   taxSettings: 'taxSettings',
   taxPayment: 'taxPayments',
+  readMarker: 'readMarkers',
   notification: 'notifications',
 } as const satisfies Record<EditableType, string>;
 

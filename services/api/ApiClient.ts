@@ -20,6 +20,13 @@ export class ApiError extends UserFacingError {
   }
 }
 
+export function createOfflineError(): ApiError {
+  return new ApiError(
+    'offline',
+    'This needs a connection. Check your signal and try again.',
+  );
+}
+
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
@@ -40,10 +47,7 @@ function convertAxiosError({
   response,
 }: AxiosError<{ code?: string; message?: string }>): ApiError {
   if (!response) {
-    return new ApiError(
-      'offline',
-      'This needs a connection. Check your signal and try again.',
-    );
+    return createOfflineError();
   }
   // A proxy's error page has neither field.
   return new ApiError(

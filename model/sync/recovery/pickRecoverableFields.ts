@@ -70,6 +70,9 @@ export function pickRecoverableFields(
     isRecoverable = parseFeeEntryShowId(record.id) !== undefined;
   } else if (type === 'notification') {
     isRecoverable = serverRecord !== undefined;
+  } else if (type === 'readMarker') {
+    // The restored server reuses the sequence numbers of the messages that it lost.
+    isRecoverable = false;
   }
   return isRecoverable ? pickEditableFields(type, record) : {};
 }

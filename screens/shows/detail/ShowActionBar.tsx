@@ -5,7 +5,7 @@ import { ActionBar } from '../../../components/layout/ActionBar';
 import { useAccount, useTable } from '../../../contexts/AccountContext';
 import type { Show } from '../../../model/shows/show';
 import { CalendarExportButton } from '../../calendar/CalendarExportButton';
-import { ShowChatButton } from '../../chats/ShowChatButton';
+import { ChatButton } from '../../chats/ChatButton';
 
 export function ShowActionBar({ show }: { show: Show }): ReactElement {
   const navigation = useNavigation();
@@ -21,7 +21,7 @@ export function ShowActionBar({ show }: { show: Show }): ReactElement {
 
   return (
     <ActionBar>
-      {isPlaying && <ShowChatButton show={show} />}
+      {isPlaying && <ChatButton type="show" parentId={showId} />}
       {isPlaying && members.length > 0 && (
         <Button
           label="Payouts"

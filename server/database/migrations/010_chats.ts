@@ -1,9 +1,10 @@
+import { RECORD_COLUMNS } from './recordColumns';
+
 export const CHATS_SQL = `
 CREATE TABLE chats (
   id record_id PRIMARY KEY,
-  -- Deferred, because a transaction writes its new shows and bands last.
-  show_id record_id UNIQUE REFERENCES shows ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
-  band_id record_id UNIQUE REFERENCES bands ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
+  show_id record_id UNIQUE REFERENCES shows ON DELETE CASCADE,
+  band_id record_id UNIQUE REFERENCES bands ON DELETE CASCADE,
   last_sequence integer NOT NULL,
   CHECK (num_nonnulls(show_id, band_id) = 1)
 );
@@ -11,7 +12,7 @@ CREATE TABLE chats (
 CREATE TABLE chat_members (
   chat_id record_id NOT NULL REFERENCES chats ON DELETE CASCADE,
   user_id record_id NOT NULL REFERENCES accounts ON DELETE CASCADE,
-  read_sequence integer NOT NULL,
+  joined_sequence integer NOT NULL,
   PRIMARY KEY (chat_id, user_id)
 );
 CREATE INDEX ON chat_members (user_id);
@@ -26,5 +27,11 @@ CREATE TABLE messages (
   sent_at timestamptz NOT NULL,
   UNIQUE (chat_id, sequence),
   UNIQUE (sender_id, client_id)
+);
+
+CREATE TABLE read_markers (${RECORD_COLUMNS},
+  chat_id record_id NOT NULL,
+  sequence integer NOT NULL,
+  UNIQUE (owner_id, chat_id)
 );
 `;

@@ -1,0 +1,16 @@
+import { formatInTimeZone } from 'date-fns-tz';
+import type { IsoDate } from '../model/common/isoDate';
+import { getZonedIsoDate } from '../model/common/zonedTime';
+import { formatShowDate } from './shows';
+
+/** Returns `8:05 PM` for the ISO 8601 instant `sentAt`, after its date unless that is `today`. */
+export function formatMessageTime(
+  sentAt: string,
+  today: IsoDate,
+  timeZone: string,
+): string {
+  const instant = Date.parse(sentAt);
+  const date = getZonedIsoDate(instant, timeZone);
+  const time = formatInTimeZone(instant, timeZone, 'h:mm a');
+  return date === today ? time : `${formatShowDate(date, today)}, ${time}`;
+}

@@ -1,7 +1,0 @@
-// SKELETON
-import type { ReactElement } from 'react';
-import type { Show } from '../../model/shows/show';
-
-export function ShowChatButton(_props: { show: Show }): ReactElement | null {
-  return null;
-}

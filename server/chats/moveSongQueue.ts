@@ -1,0 +1,43 @@
+import { getSongQueue, type QueueStep } from '../../model/chats/songQueue';
+import { HttpError } from '../http/HttpError';
+import type { ServerContext } from '../ServerContext';
+import { requireActiveSubscription } from '../subscription/requireActiveSubscription';
+import { runTransaction } from '../sync/runTransaction';
+import { lockMemberChat } from './chatAccess';
+
+/**
+ * Applies `step` for the member `userId`, unless the queue has moved since their device displayed
+ * it. The changed setlist entry reaches every member through sync.
+ */
+export async function moveSongQueue(
+  context: ServerContext,
+  userId: string,
+  step: QueueStep,
+): Promise<{ hasMoved: boolean }> {
+  await requireActiveSubscription(context, userId);
+  return runTransaction(context, userId, async transaction => {
+    const { records, now } = transaction;
+    const { showId } = await lockMemberChat(transaction, userId, step.chatId);
+    if (showId === null) {
+      throw new HttpError(
+        400,
+        'invalid',
+        'chatId: A band’s chat has no song queue.',
+      );
+    }
+    await transaction.lockShows([showId]);
+    const queue = getSongQueue(records.listByShow('setlistEntry', showId));
+    const entry = step.played ? queue.current : queue.previous;
+    if (entry?.id !== step.entryId) {
+      return { hasMoved: false };
+    }
+    records.putRecord('setlistEntry', {
+      ...entry,
+      played: step.played,
+      updatedAt: now,
+    });
+    const metadata = transaction.getRowMetadata('setlistEntry', entry.id);
+    metadata.fieldUpdatedAt.played = now;
+    return { hasMoved: true };
+  });
+}
