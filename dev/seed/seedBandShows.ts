@@ -45,6 +45,7 @@ const DIRECTORY: Change[] = [
     name: 'Jules Carter',
     role: 'Sax',
     phone: '(615) 555-0177',
+    email: 'jules@example.com',
   }),
   buildUpsert('venue', 'blue-room', {
     name: 'Blue Room',

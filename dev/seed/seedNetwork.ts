@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { UserFields } from '../../model/account/user';
-import { getLineupMemberId } from '../../model/lineup/lineupMember';
-import { buildUpsert, type Change } from '../../model/sync/change';
+import { buildUpsert } from '../../model/sync/change';
 import { createAccount, markEmailVerified } from '../../server/auth/accounts';
 import { pushSeedChanges } from './pushSeedChanges';
-import { listBandShows } from './seedBandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
 
@@ -55,22 +53,6 @@ async function seedOtherMusicians({
   }
 }
 
-/** Invites a contact with no account to the coming weddings. */
-function buildContactSlots({ today }: SeedContext): Change[] {
-  return listBandShows(today)
-    .filter(
-      ({ date, fields }) => date > today && fields.title?.endsWith('wedding'),
-    )
-    .map(({ id: showId }) =>
-      buildUpsert('lineupMember', getLineupMemberId(showId, 'jules'), {
-        showId,
-        contactId: 'jules',
-        instrument: 'sax',
-        agreedPayCents: 35_000,
-      }),
-    );
-}
-
 export async function seedNetwork(context: SeedContext): Promise<void> {
   const { server, userIds, pushChanges } = context;
   for (const userId of Object.values(userIds)) {
@@ -86,5 +68,4 @@ export async function seedNetwork(context: SeedContext): Promise<void> {
     }
   }
   await seedOtherMusicians(context);
-  await pushChanges('leader', buildContactSlots(context));
 }

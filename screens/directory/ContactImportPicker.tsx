@@ -62,7 +62,7 @@ export function ContactImportPicker({
 
   return (
     <Screen>
-      <HeaderPanel title="Phone Contacts">
+      <HeaderPanel title="Add Contacts">
         <SearchBox
           label="Search phone contacts"
           value={query}

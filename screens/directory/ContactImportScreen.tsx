@@ -37,7 +37,7 @@ export function ContactImportScreen({
   }
   return (
     <Screen>
-      <HeaderPanel title="Phone Contacts" />
+      <HeaderPanel title="Add Contacts" />
       <ScrollContent>
         <QueryPlaceholder query={query} />
         {result && (

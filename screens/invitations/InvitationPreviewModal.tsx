@@ -91,7 +91,8 @@ export function InvitationPreviewModal({
           />
         ) : null}
         <Button
-          label="Share link"
+          label="Share"
+          accessibilityLabel="Share link"
           icon="share-variant-outline"
           variant="primary"
           disabled={isRunning}

@@ -1,5 +1,6 @@
 import { getPayoutId } from '../../../model/settlement/generatedIds';
 import { buildUpsert } from '../../../model/sync/change';
+import { completeDueShows } from '../../../server/shows/completeDueShows';
 import {
   createContactSlot,
   createInvitationLink,
@@ -107,6 +108,7 @@ test('claiming a paid slot puts the pay in both books once', async () => {
     buildUpsert('lineupMember', memberId, { status: 'confirmed' }),
   );
   server.clock.setTime('2027-01-17T12:00:00-06:00');
+  await completeDueShows(server.context);
   await priya.saveChanges(
     buildUpsert('payout', getPayoutId(memberId), {
       status: 'paid',
