@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { getIsoYear, type IsoDate } from '../model/common/isoDate';
 import type { Conflict } from '../model/shows/findConflicts';
 import { getShowName, type ShowStatus } from '../model/shows/show';
@@ -9,6 +8,7 @@ import {
   formatIsoDate,
   formatShortDate,
 } from './dates';
+import { formatZoneAbbreviation } from './timeZones';
 
 export const SHOW_STATUS_LABELS: Record<ShowStatus, string> = {
   draft: 'Draft',
@@ -52,7 +52,7 @@ export function formatSetTimes(
     start === getSetStartInstant({ ...show, timeZone: viewerTimeZone });
   return hasSameClock
     ? range
-    : `${range} ${formatInTimeZone(start, show.timeZone, 'zzz')}`;
+    : `${range} ${formatZoneAbbreviation(show.timeZone, start)}`;
 }
 
 export function describeConflict(

@@ -32,3 +32,19 @@ export function formatTimeZone(timeZone: string): string {
     timeZone.replace(/.*\//, '').replace(/_/g, ' ')
   );
 }
+
+// Constructing an Intl.DateTimeFormat takes longer than rendering a list row.
+const abbreviationFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** Returns the short name of `timeZone` at `instant`, such as `CST`. */
+export function formatZoneAbbreviation(
+  timeZone: string,
+  instant: number,
+): string {
+  const cacheKey = timeZone.toLowerCase();
+  const format =
+    abbreviationFormats.get(cacheKey) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'short' });
+  abbreviationFormats.set(cacheKey, format);
+  return format.format(instant).replace(/.*\s/, '');
+}
