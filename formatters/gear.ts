@@ -1,10 +1,9 @@
 import type { IsoDate } from '../model/common/isoDate';
 import { getZonedClockTime, getZonedIsoDate } from '../model/common/zonedTime';
 import type { GearPost } from '../model/gear/gearPost';
-import { formatClockTime } from './dates';
-import { formatShowDate } from './shows';
+import { formatClockTime, formatShortDate } from './dates';
 
-/** Returns `By 7:00 PM today`, `By 7:00 PM Sat, Jan 9`, `Resolved` or `Expired`. */
+/** Returns `By 7:00 PM today`, `By 7:00 PM Jan 9`, `Resolved` or `Expired`. */
 export function describeGearDeadline(
   { status, neededBy }: GearPost,
   today: IsoDate,
@@ -16,5 +15,5 @@ export function describeGearDeadline(
   const instant = Date.parse(neededBy);
   const date = getZonedIsoDate(instant, timeZone);
   const timeText = formatClockTime(getZonedClockTime(instant, timeZone));
-  return `By ${timeText} ${date === today ? 'today' : formatShowDate(date, today)}`;
+  return `By ${timeText} ${date === today ? 'today' : formatShortDate(date)}`;
 }

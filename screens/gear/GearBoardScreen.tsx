@@ -56,6 +56,12 @@ export function GearBoardScreen({
     return post.authorId === userId ? 'Your posts' : 'Needed nearby';
   };
 
+  const openPostForm = (): void => {
+    // The pin filter could hide the new post.
+    setPinId(null);
+    navigation.navigate('GearPostCreate');
+  };
+
   const header = (
     <>
       {!home && (
@@ -117,7 +123,7 @@ export function GearBoardScreen({
           label="Ask for gear"
           icon="plus"
           variant="primary"
-          onPress={() => navigation.navigate('GearPostCreate')}
+          onPress={openPostForm}
         />
       </ActionBar>
     </Screen>

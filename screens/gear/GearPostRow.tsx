@@ -4,7 +4,7 @@ import { Button } from '../../components/inputs/Button';
 import { Stack } from '../../components/layout/containers';
 import { ExpandableRow } from '../../components/lists/ExpandableRow';
 import type { ListRowProps } from '../../components/lists/ListRow';
-import { Caption } from '../../components/text';
+import { Body, Caption } from '../../components/text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/AppContext';
 import { useToday } from '../../contexts/useNow';
@@ -14,6 +14,9 @@ import type { GearPost, GearPostStatus } from '../../model/gear/gearPost';
 import { ReportAndBlockActions } from '../moderation/ReportAndBlockActions';
 import { GearReplyItem } from './GearReplyItem';
 import { OwnPostActions } from './OwnPostActions';
+
+// A row's title can truncate a longer item on a narrow phone.
+const MAX_TITLE_LENGTH = 28;
 
 const APPEARANCES: Record<
   GearPostStatus,
@@ -56,6 +59,7 @@ export function GearPostRow({
       subtitle={subtitleLines.join('\n')}
       isInitiallyExpanded={isInitiallyExpanded}
     >
+      {item.length > MAX_TITLE_LENGTH && <Body>{item}</Body>}
       {replies.length === 0 && <Caption>No replies.</Caption>}
       {replies.map(reply => (
         <GearReplyItem key={reply.id} reply={reply} />

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
+import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
 import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Stack } from '../../components/layout/containers';
+import { useRecordState } from '../../contexts/AccountContext';
 import { useAsyncAction } from '../../contexts/useAsyncAction';
 
 interface Props {
@@ -13,12 +15,16 @@ interface Props {
 /** The footer of a form that sends to the server. A failure is displayed above the button. */
 export function SendBar({ label, onSend }: Props): ReactElement {
   const { runAction, errorMessage } = useAsyncAction();
+  const isOffline = useRecordState(
+    state => state.connectionStatus === 'offline',
+  );
   return (
     <ActionBar>
       <Stack>
         {errorMessage && (
           <StatusMessage tone="error" title="Not sent" detail={errorMessage} />
         )}
+        {isOffline && <SyncStatusIndicator />}
         <Button
           label={label}
           variant="primary"

@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { buildUpsert } from '../../../model/sync/change';
 import { buildNewShow } from '../../support/changes';
+import { connectUsers } from '../../support/network';
 import { renderSignedInApp } from '../../support/renderApp';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';
@@ -62,5 +63,22 @@ test('a new show starts on the chosen day', async () => {
 
   expect(
     await app.findByLabelText('Date: Sat, Feb 20, 2027'),
+  ).toBeOnTheScreen();
+});
+
+test('a connection’s free dates display their booked day as busy', async () => {
+  const priya = await signUpUser(server, 'Priya');
+  const dana = await signUpUser(server, 'Dana');
+  await connectUsers(priya, dana);
+  await dana.saveChanges(buildNewShow({ date: '2027-01-15' }));
+  const app = await renderSignedInApp(server, priya);
+  await app.pressControl('More tab');
+  await app.pressControl(/^Musicians/);
+  await app.pressControl(/^Dana/);
+
+  await app.pressControl('Free dates of Dana');
+
+  expect(
+    await app.findByLabelText('Friday, January 15 · Busy'),
   ).toBeOnTheScreen();
 });
