@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { getUserMessage } from '../model/common/UserFacingError';
+import {
+  isSubscriptionExpiredError,
+  useSubscribePrompt,
+} from './subscription/SubscriptionGuard';
 
 export interface AsyncAction {
-  /** Runs `action`, and resolves to whether it succeeded. A failure sets `errorMessage`. */
+  /** Runs `action`, and resolves to whether it succeeded. A failure sets `errorMessage`, or shows the subscribe prompt. */
   runAction(action: () => Promise<unknown>): Promise<boolean>;
   isRunning: boolean;
   errorMessage: string | null;
@@ -10,6 +14,7 @@ export interface AsyncAction {
 
 /** Tracks a call to the server or to a device service. */
 export function useAsyncAction(): AsyncAction {
+  const showSubscribePrompt = useSubscribePrompt();
   const [isRunning, setIsRunning] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -20,7 +25,11 @@ export function useAsyncAction(): AsyncAction {
       await action();
       return true;
     } catch (error) {
-      setErrorMessage(getUserMessage(error));
+      if (isSubscriptionExpiredError(error)) {
+        showSubscribePrompt();
+      } else {
+        setErrorMessage(getUserMessage(error));
+      }
       return false;
     } finally {
       setIsRunning(false);

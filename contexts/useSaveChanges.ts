@@ -3,6 +3,10 @@ import { UserFacingError } from '../model/common/UserFacingError';
 import type { Change } from '../model/sync/change';
 import { useAccount } from './AccountContext';
 import { useServices } from './AppContext';
+import {
+  isSubscriptionExpiredError,
+  useSubscribePrompt,
+} from './subscription/SubscriptionGuard';
 
 const STORAGE_FAILURE_MESSAGE =
   'Your phone couldn’t store this change. Free up some space and try again.';
@@ -13,12 +17,17 @@ export type SaveChanges = (changes: readonly Change[]) => Promise<boolean>;
 export function useSaveChanges(): SaveChanges {
   const account = useAccount();
   const { dialogs } = useServices();
+  const showSubscribePrompt = useSubscribePrompt();
   return useCallback(
     async changes => {
       try {
         await account.saveChanges(changes);
         return true;
       } catch (error) {
+        if (isSubscriptionExpiredError(error)) {
+          showSubscribePrompt();
+          return false;
+        }
         const message =
           error instanceof UserFacingError
             ? error.message
@@ -27,6 +36,6 @@ export function useSaveChanges(): SaveChanges {
         return false;
       }
     },
-    [account, dialogs],
+    [account, dialogs, showSubscribePrompt],
   );
 }

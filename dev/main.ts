@@ -5,8 +5,10 @@ import { createLogger } from '../server/logger';
 import { startServer } from '../server/startServer';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './databases';
 import { createFakeMailer } from './fakes/fakeMailer';
+import { fakePurchaseVerifier } from './fakes/fakePurchaseVerifier';
 import { seedDatabase } from './seed/seedDatabase';
 import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins';
+import { createSubscriptionStateRoute } from './subscriptionStates';
 
 async function runDevelopment(): Promise<void> {
   const configuration = readConfiguration({
@@ -20,6 +22,7 @@ async function runDevelopment(): Promise<void> {
   const server = await startServer(configuration, {
     logger: createLogger(configuration.logLevel),
     getNow: Date.now,
+    purchaseVerifiers: { appStore: fakePurchaseVerifier },
     mailer: createFakeMailer(({ to, subject, text }) =>
       console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
     ),
@@ -29,6 +32,14 @@ async function runDevelopment(): Promise<void> {
   const { createServer } = await import('vite');
   const preview = await createServer({
     configFile: path.join(__dirname, 'browser/vite.config.mts'),
+    plugins: [
+      {
+        name: 'subscription-state',
+        configureServer({ middlewares }) {
+          middlewares.use(createSubscriptionStateRoute(server.context));
+        },
+      },
+    ],
     server: { proxy: { '^/(?!preview|$)': { target: server.url, ws: true } } },
   });
   await preview.listen();

@@ -7,6 +7,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { AccountContext } from '../contexts/AccountContext';
 import { useServices, useSession } from '../contexts/AppContext';
+import { SubscriptionGuard } from '../contexts/subscription/SubscriptionGuard';
 import { StartupScreen } from '../screens/account/StartupScreen';
 import type { Theme } from '../theme/themes';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -43,7 +44,9 @@ export function RootNavigator(): ReactElement {
     return (
       <AccountContext value={session.account}>
         <NavigationContainer theme={navigationTheme}>
-          <SignedInNavigator />
+          <SubscriptionGuard>
+            <SignedInNavigator />
+          </SubscriptionGuard>
         </NavigationContainer>
       </AccountContext>
     );

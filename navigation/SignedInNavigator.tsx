@@ -44,7 +44,10 @@ export function SignedInNavigator(): ReactElement {
     return (
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {hasDownloaded ? (
-          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+          <>
+            <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+            {SUBSCRIPTION_SCREENS}
+          </>
         ) : (
           <Stack.Screen name="FirstDownload" component={FirstDownloadScreen} />
         )}

@@ -4,6 +4,7 @@ import type { Configuration } from './configuration';
 import type { Database } from './database/tables';
 import type { RateLimiter } from './http/rateLimiter';
 import type { Mailer } from './mail/Mailer';
+import type { PurchaseVerifiers } from './subscription/PurchaseVerifier';
 
 /** What an entry point hands to the server. */
 export interface ServerDependencies {
@@ -12,6 +13,7 @@ export interface ServerDependencies {
   getNow(): number;
   /** Null when mail is not configured. */
   mailer: Mailer | null;
+  purchaseVerifiers: PurchaseVerifiers;
 }
 
 /** What routes, socket handlers and timer jobs work with. */

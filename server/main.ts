@@ -2,6 +2,7 @@ import { readConfiguration } from './configuration';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { startServer } from './startServer';
+import { createPurchaseVerifiers } from './subscription/stores/createPurchaseVerifiers';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
@@ -11,6 +12,7 @@ async function runServer(): Promise<void> {
   const server = await startServer(configuration, {
     logger,
     getNow: Date.now,
+    purchaseVerifiers: createPurchaseVerifiers(process.env, Date.now),
     mailer: configuration.smtp && createSmtpMailer(configuration.smtp),
   });
   logger.info({ url: server.url }, 'Server listening');

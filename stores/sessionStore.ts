@@ -11,7 +11,7 @@ import { createTaskQueue } from '../services/createTaskQueue';
 import type { StoreServices } from '../services/Services';
 import { openAccount, type Account } from './account';
 
-const SESSION_SECRET_NAME = 'session';
+export const SESSION_SECRET_NAME = 'session';
 
 export type Session =
   | { status: 'loading' }

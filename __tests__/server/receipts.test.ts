@@ -1,11 +1,11 @@
 import { RECEIPT_PHOTO_BASE64 } from '../../dev/fakes/photos/receiptPhoto';
 import { deleteUnreferencedReceipts } from '../../server/receipts/deleteUnreferencedReceipts';
 import { buildNewEntry } from '../support/changes';
+import { AFTER_TRIAL } from '../support/subscription';
 import { setUpTestServer } from '../support/testServer';
 import { signUpUser, type TestUser } from '../support/testUser';
 
 const server = setUpTestServer();
-const AFTER_31_DAYS = '2027-02-08T12:00:00-06:00';
 
 function buildJpegBase64(byteCount: number) {
   const image = Buffer.alloc(byteCount);
@@ -64,14 +64,14 @@ test.each([
 test('after expiry, the image of an entry saved before it is accepted', async () => {
   const theo = await signUpUser(server, 'Theo');
   await theo.saveChanges(buildNewEntry({ receiptId: 'receipt-1' }));
-  server.clock.setTime(AFTER_31_DAYS);
+  server.clock.setTime(AFTER_TRIAL);
 
   expect((await uploadReceipt(theo)).status).toBe(204);
 });
 
 test('after expiry, an image that no entry refers to is refused', async () => {
   const theo = await signUpUser(server, 'Theo');
-  server.clock.setTime(AFTER_31_DAYS);
+  server.clock.setTime(AFTER_TRIAL);
 
   expect((await uploadReceipt(theo)).data.code).toBe('subscription_expired');
 });
@@ -82,7 +82,7 @@ test('after 30 days, only the images that an entry refers to remain', async () =
   await Promise.all([uploadReceipt(theo), uploadReceipt(dana)]);
   await theo.saveChanges(buildNewEntry({ receiptId: 'receipt-1' }));
 
-  server.clock.setTime(AFTER_31_DAYS);
+  server.clock.setTime(AFTER_TRIAL);
   await deleteUnreferencedReceipts(server.context);
 
   expect((await downloadReceipt(theo)).status).toBe(200);

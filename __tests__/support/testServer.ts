@@ -3,6 +3,7 @@ import {
   dropTemporaryDatabase,
 } from '../../dev/databases';
 import { createFakeMailer } from '../../dev/fakes/fakeMailer';
+import { fakePurchaseVerifier } from '../../dev/fakes/fakePurchaseVerifier';
 import { readConfiguration } from '../../server/configuration';
 import { createLogger } from '../../server/logger';
 import type { ServerDependencies } from '../../server/ServerContext';
@@ -30,6 +31,7 @@ export function setUpTestServer(
       logger: createLogger('error'),
       getNow: clock.getNow,
       mailer,
+      purchaseVerifiers: { appStore: fakePurchaseVerifier },
       ...dependencies,
     });
     instances.push(instance);

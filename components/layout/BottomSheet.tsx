@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,9 +31,12 @@ interface Props {
 
 /** A short panel over the bottom of the screen. Render it only while it is open. */
 export function BottomSheet({ title, onClose, children }: Props): ReactElement {
+  // A visible Modal would cover a screen that opens from it, such as the plans.
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      visible={isFocused}
       transparent
       animationType="fade"
       onRequestClose={onClose}

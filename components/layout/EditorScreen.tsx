@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useSubscribePrompt } from '../../contexts/subscription/SubscriptionGuard';
+import { useSubscription } from '../../contexts/subscription/useSubscription';
 import { IconButton } from '../inputs/IconButton';
+import { RequireSubscription } from '../subscription/RequireSubscription';
 import { Caption } from '../text';
 import { PaddedStack, ScrollContent } from './containers';
 import { HeaderPanel } from './HeaderPanel';
@@ -26,6 +29,16 @@ export function EditorScreen({
   children,
 }: Props): ReactElement {
   const navigation = useNavigation();
+  const isExpired = useSubscription()?.state === 'expired';
+  const showSubscribePrompt = useSubscribePrompt();
+
+  // The form stays on screen: it is how a record is read, and its draft survives a purchase.
+  useEffect(() => {
+    if (isExpired) {
+      showSubscribePrompt();
+    }
+  }, [isExpired, showSubscribePrompt]);
+
   return (
     <Screen>
       <HeaderPanel
@@ -56,7 +69,7 @@ export function EditorScreen({
           Check the fields marked in red.
         </Caption>
       )}
-      {footer}
+      <RequireSubscription>{footer}</RequireSubscription>
     </Screen>
   );
 }

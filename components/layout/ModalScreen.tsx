@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { IconButton } from '../inputs/IconButton';
@@ -20,9 +21,12 @@ export function ModalScreen({
   toolbar,
   children,
 }: Props): ReactElement {
+  // A visible Modal would cover a screen that opens from it, such as the plans.
+  const isFocused = useIsFocused();
   // The modal covers the tab bar, so the context is reset and Screen applies the bottom inset.
   return (
     <Modal
+      visible={isFocused}
       animationType="fade"
       onRequestClose={onClose}
       statusBarTranslucent

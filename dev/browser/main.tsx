@@ -3,6 +3,7 @@ import { App } from '../../App';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { ControlPanel } from './ControlPanel';
 import { openIndexedDbStorage } from './indexedDbStorage';
+import { createSubscriptionControl } from './subscriptionControl';
 
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
@@ -12,6 +13,7 @@ const services = createFakeServices({
   openStorage: openIndexedDbStorage,
   clock: { getNow: () => Date.now(), getTimeZone: () => timeZone },
 });
+services.billing.controls.unshift(createSubscriptionControl(services));
 const { DialogHost } = services.dialogs;
 
 createRoot(document.getElementById('phone')!).render(

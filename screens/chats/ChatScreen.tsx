@@ -7,6 +7,7 @@ import { IconButton } from '../../components/inputs/IconButton';
 import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { RequireSubscription } from '../../components/subscription/RequireSubscription';
 import {
   useAccount,
   useRecordState,
@@ -69,7 +70,9 @@ function MemberChat({
         memberCount={memberIds.length}
       />
       {!isConnected && <SyncStatusIndicator />}
-      <MessageComposer chatId={chatId} />
+      <RequireSubscription>
+        <MessageComposer chatId={chatId} />
+      </RequireSubscription>
     </Screen>
   );
 }

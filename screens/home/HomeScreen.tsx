@@ -11,6 +11,7 @@ import { UnreadMessagesRow } from '../chats/UnreadMessagesRow';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { OwedTotals } from '../payouts/OwedTotals';
 import { SmartAddField } from '../smartAdd/SmartAddField';
+import { SubscriptionNotice } from '../subscription/SubscriptionNotice';
 import { NextShows } from './NextShows';
 
 export function HomeScreen(): ReactElement {
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
         <OwedTotals />
       </HeaderPanel>
       <ScrollContent>
+        <SubscriptionNotice />
         <UnreadMessagesRow />
         <NextShows />
       </ScrollContent>

@@ -95,7 +95,6 @@ function InvoiceContent({ details, onEdit }: Props): ReactElement {
       <ActionBar>
         <Button
           label="Share PDF"
-          icon="share-variant-outline"
           variant={status === 'sent' ? 'secondary' : 'primary'}
           disabled={sending.isRunning}
           onPress={sending.sharePdf}

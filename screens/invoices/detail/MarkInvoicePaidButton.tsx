@@ -26,7 +26,6 @@ export function MarkInvoicePaidButton({
     <>
       <Button
         label="Mark paid"
-        icon="check"
         variant="primary"
         disabled={isDuplicate}
         onPress={() => setIsPickingDate(true)}

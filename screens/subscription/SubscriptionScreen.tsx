@@ -1,0 +1,120 @@
+import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { MissingRecordScreen } from '../../components/feedback/MissingRecordScreen';
+import { QueryPlaceholder } from '../../components/feedback/QueryPlaceholder';
+import { Button } from '../../components/inputs/Button';
+import { LinkButton } from '../../components/inputs/LinkButton';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { Row, ScrollContent } from '../../components/layout/containers';
+import { HeaderPanel } from '../../components/layout/HeaderPanel';
+import { Screen } from '../../components/layout/Screen';
+import { Body } from '../../components/text';
+import { useAccount } from '../../contexts/AccountContext';
+import { useServices } from '../../contexts/AppContext';
+import { useSubscription } from '../../contexts/subscription/useSubscription';
+import { useServerQuery } from '../../contexts/useServerQuery';
+import type { SubscriptionState } from '../../model/account/subscription';
+import {
+  MANAGEMENT_URLS,
+  type SubscriptionPlan,
+} from '../../model/subscription/purchase';
+import { SPACING } from '../../theme/metrics';
+import { PlanOptions } from './PlanOptions';
+import { PurchaseFeedback } from './PurchaseFeedback';
+import { SubscriptionFigures } from './SubscriptionFigures';
+import { usePurchaseActions } from './usePurchaseActions';
+
+const STATE_SUMMARIES: Record<SubscriptionState, string> = {
+  trial:
+    'Your trial has every feature. After it, subscribe to keep adding and editing. Reading and exporting stay free.',
+  active:
+    'You have every feature, on every phone you sign in to. To cancel, tap Manage subscription. You keep the time you’ve paid for.',
+  expired:
+    'Subscribe to add and edit again. Your shows and books are safe, and you can still read and export them.',
+};
+
+const Summary = styled(Body)`
+  padding: ${SPACING.medium}px ${SPACING.medium}px 0px;
+`;
+
+const Links = styled(Row)`
+  flex-wrap: wrap;
+  row-gap: 0px;
+  column-gap: ${SPACING.medium}px;
+  padding: 0px ${SPACING.medium}px;
+`;
+
+export function SubscriptionScreen(): ReactElement {
+  const { links, dialogs, serverUrl } = useServices();
+  const subscription = useSubscription();
+  const pricesQuery = useServerQuery(useAccount().purchases.loadPrices);
+  const actions = usePurchaseActions();
+  const [selectedPlan, setSelectedPlan] = useState<SubscriptionPlan>('monthly');
+  if (!subscription) {
+    return <MissingRecordScreen title="Subscription" />;
+  }
+  const { state, store } = subscription;
+  const isActive = state === 'active';
+
+  const openPage = (url: string): Promise<void> =>
+    links.openUrl(url).catch(() =>
+      dialogs.showAlert({
+        title: 'Open this page in a browser',
+        message: url,
+      }),
+    );
+
+  return (
+    <Screen>
+      <HeaderPanel title="Subscription">
+        <SubscriptionFigures subscription={subscription} />
+      </HeaderPanel>
+      <ScrollContent>
+        <Summary>{STATE_SUMMARIES[state]}</Summary>
+        {!isActive && <QueryPlaceholder query={pricesQuery} />}
+        {!isActive && pricesQuery.status === 'loaded' && (
+          <PlanOptions
+            prices={pricesQuery.data}
+            selectedPlan={selectedPlan}
+            onSelect={setSelectedPlan}
+          />
+        )}
+        <Links>
+          <LinkButton
+            label="Terms of use"
+            onPress={() => openPage(`${serverUrl}/legal/terms`)}
+          />
+          <LinkButton
+            label="Privacy policy"
+            onPress={() => openPage(`${serverUrl}/legal/privacy`)}
+          />
+        </Links>
+      </ScrollContent>
+      <PurchaseFeedback actions={actions} state={state} />
+      {isActive && store ? (
+        <ActionBar>
+          <Button
+            label="Manage subscription"
+            icon="open-in-new"
+            onPress={() => openPage(MANAGEMENT_URLS[store])}
+          />
+        </ActionBar>
+      ) : (
+        <ActionBar>
+          <Button
+            label="Restore"
+            accessibilityLabel="Restore purchases"
+            disabled={actions.isRunning}
+            onPress={actions.restorePurchases}
+          />
+          <Button
+            label={actions.hasPurchaseFailed ? 'Try again' : 'Subscribe'}
+            variant="primary"
+            disabled={actions.isRunning || pricesQuery.status !== 'loaded'}
+            onPress={() => actions.purchasePlan(selectedPlan)}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}
