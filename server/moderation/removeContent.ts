@@ -8,22 +8,22 @@ import { removeNotifications } from '../notifications/removeNotifications';
 import { applyMutation } from '../sync/applyMutation';
 import type { RecordTransaction } from '../sync/RecordTransaction';
 
-/** Replaces the text and keeps the row, so the chat's sequence numbers have no gap. */
-async function redactMessage(
+async function deleteMessage(
   transaction: RecordTransaction,
   messageId: string,
 ): Promise<void> {
-  const message = await transaction.database
-    .updateTable('messages')
-    .set({ text: 'This message was removed.' })
+  const { database } = transaction;
+  const messages = await database
+    .deleteFrom('messages')
     .where('id', '=', messageId)
     .returning('chatId')
-    .executeTakeFirst();
-  if (message) {
-    const [chat] = await lockChats(transaction.database, [message.chatId]);
+    .execute();
+  const chatIds = messages.map(message => message.chatId);
+  // A chat's record and its notifications quote its latest message.
+  for (const chat of await lockChats(database, chatIds)) {
     await publishChat(transaction, chat);
-    await removeNotifications(transaction, ['chatMessage'], [message.chatId]);
   }
+  await removeNotifications(transaction, ['chatMessage'], chatIds);
 }
 
 /** Applies the reset as the user's own edit, which also updates the copies of their name. */
@@ -51,7 +51,7 @@ export function removeContent(
 ): Promise<void> {
   switch (kind) {
     case 'message':
-      return redactMessage(transaction, id);
+      return deleteMessage(transaction, id);
     case 'gearPost':
       return deleteGearPosts(transaction, { id });
     case 'gearReply':
