@@ -41,6 +41,7 @@ const DEVICE_LIBRARIES = [
   'react-native-keychain',
   'react-native-maps',
   'react-native-notify-kit',
+  'react-native-quick-crypto',
   'react-native-share',
   'react-native-skeleton-placeholder',
 ];

@@ -3,9 +3,11 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
+import { ErrorBoundary } from './components/feedback/ErrorBoundary';
 import { AppProvider, useAppearance } from './contexts/AppContext';
 import { scheduleFormatter } from './formatters/calendar';
 import { RootNavigator } from './navigation/RootNavigator';
+import { CrashScreen } from './screens/account/CrashScreen';
 import type { Services } from './services/Services';
 import { THEMES } from './theme/themes';
 
@@ -16,7 +18,9 @@ function ThemedApp(): ReactElement {
       <StatusBar
         barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <RootNavigator />
+      <ErrorBoundary Fallback={CrashScreen}>
+        <RootNavigator />
+      </ErrorBoundary>
     </ThemeProvider>
   );
 }

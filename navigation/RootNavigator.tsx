@@ -8,6 +8,8 @@ import { useTheme } from 'styled-components/native';
 import { AccountContext } from '../contexts/AccountContext';
 import { useServices, useSession } from '../contexts/AppContext';
 import { SubscriptionGuard } from '../contexts/subscription/SubscriptionGuard';
+import { LockContext } from '../contexts/LockContext';
+import { LockGate } from '../screens/account/lock/LockGate';
 import { StartupScreen } from '../screens/account/StartupScreen';
 import type { Theme } from '../theme/themes';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -43,11 +45,15 @@ export function RootNavigator(): ReactElement {
   if (session.status === 'signedIn') {
     return (
       <AccountContext value={session.account}>
-        <NavigationContainer theme={navigationTheme}>
-          <SubscriptionGuard>
-            <SignedInNavigator />
-          </SubscriptionGuard>
-        </NavigationContainer>
+        <LockContext value={session.lockStore}>
+          <LockGate>
+            <NavigationContainer theme={navigationTheme}>
+              <SubscriptionGuard>
+                <SignedInNavigator />
+              </SubscriptionGuard>
+            </NavigationContainer>
+          </LockGate>
+        </LockContext>
       </AccountContext>
     );
   }

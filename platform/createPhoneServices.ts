@@ -8,6 +8,7 @@ import { phoneDialogs } from './phoneDialogs';
 import { phoneKeychain } from './phoneKeychain';
 import { phoneLinks } from './phoneLinks';
 import { phoneLocation } from './phoneLocation';
+import { phonePasswordHasher } from './phonePasswordHasher';
 import { PhoneDateTimePicker } from './views/PhoneDateTimePicker';
 import { PhoneSkeletonList } from './views/PhoneSkeletonList';
 import { phoneSharing } from './phoneSharing';
@@ -34,6 +35,7 @@ export function createPhoneServices(
     httpClient: axios.create({ baseURL: serverUrl }),
     openStorage: createAsyncStorage,
     keychain: phoneKeychain,
+    passwordHasher: phonePasswordHasher,
     clock: createPhoneClock(isForeground),
     isOnline: createOnlineFlag(isForeground),
     isForeground,

@@ -8,6 +8,7 @@ import type { Links } from './device/Links';
 import type { LocationService } from './device/LocationService';
 import type { NativeViews } from './device/NativeViews';
 import type { ObservableFlag } from './device/ObservableFlag';
+import type { PasswordHasher } from './device/PasswordHasher';
 import type { Sharing } from './device/Sharing';
 import type { AddressBook } from './device/AddressBook';
 import type { IncomingLinks } from './device/IncomingLinks';
@@ -36,6 +37,7 @@ export interface SyncServices {
 /** Everything that the app needs from its surroundings. An entry point creates it. */
 export interface Services extends SyncServices {
   keychain: Keychain;
+  passwordHasher: PasswordHasher;
   dialogs: Dialogs;
   links: Links;
   location: LocationService;

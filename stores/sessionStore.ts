@@ -10,6 +10,13 @@ import {
 import { createTaskQueue } from '../services/createTaskQueue';
 import type { StoreServices } from '../services/Services';
 import { openAccount, type Account } from './account';
+import { updateLockSecret } from './lock/lockSecret';
+import {
+  openLockStore,
+  savePasswordVerifier,
+  type LockStore,
+  type SessionSource,
+} from './lock/lockStore';
 
 export const SESSION_SECRET_NAME = 'session';
 
@@ -17,7 +24,7 @@ export type Session =
   | { status: 'loading' }
   | { status: 'failed'; message: string }
   | { status: 'signedOut'; reason: 'none' | 'revoked' }
-  | { status: 'signedIn'; account: Account };
+  | { status: 'signedIn'; account: Account; lockStore: LockStore };
 
 export interface SessionState {
   session: Session;
@@ -25,6 +32,8 @@ export interface SessionState {
   restoreSession(): Promise<void>;
   signUp(credentials: Credentials): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
+  /** Call this after the server accepts a new password, so that the lock accepts it too. */
+  updatePasswordVerifier(newPassword: string): Promise<void>;
   /** Removes the account's synced data from the device, and keeps its unsent changes. */
   signOut(): Promise<void>;
   /** Stops the account's activity when the app unmounts, and stays signed in. */
@@ -44,27 +53,40 @@ export function createSessionStore(
       return session.status === 'signedIn' ? session.account : undefined;
     };
 
+    const deleteCredentials = async ({ userId }: Account): Promise<void> => {
+      await keychain.deleteSecret(SESSION_SECRET_NAME);
+      await updateLockSecret(keychain, userId, { passwordVerifier: null });
+    };
+
     // The synced data stays: after a database restore it may be the only copy of recent records.
     const handleRevocation = async (account: Account): Promise<void> => {
       if (getAccount() === account) {
         setState({ session: { status: 'signedOut', reason: 'revoked' } });
         await account.close();
-        await keychain.deleteSecret(SESSION_SECRET_NAME);
+        await deleteCredentials(account);
       }
     };
 
-    const startSession = async (auth: AuthResponse): Promise<void> => {
+    const startSession = async (
+      auth: AuthResponse,
+      source: SessionSource,
+    ): Promise<void> => {
+      const lockStore = await openLockStore(services, auth.userId, source);
       const account: Account = await openAccount(services, auth, () => {
         enqueueTask(() => handleRevocation(account));
       });
-      setState({ session: { status: 'signedIn', account } });
+      setState({ session: { status: 'signedIn', account, lockStore } });
     };
 
-    const storeAndStartSession = (auth: AuthResponse): Promise<void> =>
+    const storeAndStartSession = (
+      auth: AuthResponse,
+      { password }: Credentials,
+    ): Promise<void> =>
       enqueueTask(async () => {
         await getAccount()?.close();
+        await savePasswordVerifier(services, auth.userId, password);
         await keychain.writeSecret(SESSION_SECRET_NAME, JSON.stringify(auth));
-        await startSession(auth);
+        await startSession(auth, 'signIn');
       });
 
     const restoreSession = async (): Promise<void> => {
@@ -73,7 +95,7 @@ export function createSessionStore(
         if (storedAuth === null) {
           setState({ session: { status: 'signedOut', reason: 'none' } });
         } else {
-          await startSession(JSON.parse(storedAuth));
+          await startSession(JSON.parse(storedAuth), 'keychain');
         }
       } catch (error) {
         setState({
@@ -85,7 +107,7 @@ export function createSessionStore(
     const signOut = async (): Promise<void> => {
       const account = getAccount();
       if (account) {
-        await keychain.deleteSecret(SESSION_SECRET_NAME);
+        await deleteCredentials(account);
         // With no connection the token is only forgotten, and expires on the server.
         await requestLogout(account.api).catch(() => undefined);
         setState({ session: { status: 'signedOut', reason: 'none' } });
@@ -104,9 +126,22 @@ export function createSessionStore(
       session: { status: 'loading' },
       restoreSession: () => enqueueTask(restoreSession),
       signUp: async credentials =>
-        storeAndStartSession(await requestSignup(anonymousApi, credentials)),
+        storeAndStartSession(
+          await requestSignup(anonymousApi, credentials),
+          credentials,
+        ),
       signIn: async credentials =>
-        storeAndStartSession(await requestLogin(anonymousApi, credentials)),
+        storeAndStartSession(
+          await requestLogin(anonymousApi, credentials),
+          credentials,
+        ),
+      updatePasswordVerifier: newPassword =>
+        enqueueTask(async () => {
+          const account = getAccount();
+          if (account) {
+            await savePasswordVerifier(services, account.userId, newPassword);
+          }
+        }),
       signOut: () => enqueueTask(signOut),
       suspendSession: () => enqueueTask(suspendSession),
     };

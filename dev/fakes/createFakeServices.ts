@@ -1,5 +1,6 @@
 import type { Services } from '../../services/Services';
 import { createFakeDialogs, type FakeDialogs } from './fakeDialogs';
+import { fakePasswordHasher } from './fakePasswordHasher';
 import { createFakeKeychain } from './fakeKeychain';
 import { createFakeLinks, type FakeLinks } from './fakeLinks';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
@@ -65,7 +66,8 @@ export function createFakeServices(options: DeviceOptions): FakeServices {
     photos: createFakePhotos(options),
     filePicker: createFakeFilePicker(),
     push: createFakePush(),
-    biometrics: createFakeBiometrics(),
+    biometrics: createFakeBiometrics(options.openStorage('fake-biometrics')),
+    passwordHasher: fakePasswordHasher,
     billing: createFakeBilling(options),
     views: {
       DateTimePicker: FakeDateTimePicker,

@@ -8,6 +8,7 @@ import { useAccount, useRecord } from '../../contexts/AccountContext';
 import { useAppearance } from '../../contexts/AppContext';
 import { useAsyncAction } from '../../contexts/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routes';
+import { BiometricLockSwitch } from './lock/BiometricLockSwitch';
 import { useSignOutConfirmation } from './useSignOutConfirmation';
 
 const THEME_OPTIONS = buildOptions(['dark', 'light'], {
@@ -37,6 +38,7 @@ export function SettingsScreen({
             onChange={value => runAction(() => saveColorScheme(value))}
             error={errorMessage ?? undefined}
           />
+          <BiometricLockSwitch />
         </PaddedStack>
         <LinkRow
           icon="account-outline"

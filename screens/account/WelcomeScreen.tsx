@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
-import { BrandMark } from '../../components/BrandMark';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
 import { Button } from '../../components/inputs/Button';
-import { CenteredContent } from '../../components/layout/CenteredContent';
-import { PaddedStack, Stack } from '../../components/layout/containers';
-import { Screen } from '../../components/layout/Screen';
-import { Body, Title } from '../../components/text';
+import { BrandedScreen } from '../../components/layout/BrandedScreen';
 import { useSession } from '../../contexts/AppContext';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -16,23 +12,11 @@ export function WelcomeScreen({
   const wasRevoked =
     session.status === 'signedOut' && session.reason === 'revoked';
   return (
-    <Screen>
-      <CenteredContent>
-        <BrandMark />
-        <Title role="heading">Gigtill</Title>
-        <Body $align="center">
-          Your shows, your band and every dollar, even with no signal.
-        </Body>
-        {wasRevoked && (
-          <StatusMessage
-            tone="warning"
-            title="You were signed out"
-            detail="Sign in again. Changes you made on this phone are kept, and will be sent then."
-          />
-        )}
-      </CenteredContent>
-      <PaddedStack>
-        <Stack>
+    <BrandedScreen
+      title="Gigtill"
+      message="Your shows, your band and every dollar, even with no signal."
+      buttons={
+        <>
           <Button
             label="Create account"
             variant="primary"
@@ -42,8 +26,16 @@ export function WelcomeScreen({
             label="Sign in"
             onPress={() => navigation.navigate('SignIn', { mode: 'signIn' })}
           />
-        </Stack>
-      </PaddedStack>
-    </Screen>
+        </>
+      }
+    >
+      {wasRevoked && (
+        <StatusMessage
+          tone="warning"
+          title="You were signed out"
+          detail="Sign in again. Changes you made on this phone are kept, and will be sent then."
+        />
+      )}
+    </BrandedScreen>
   );
 }
