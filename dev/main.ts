@@ -27,7 +27,7 @@ async function runDevelopment(): Promise<void> {
       console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
     ),
   });
-  await seedDatabase(server.context);
+  await seedDatabase({ ...server.context, mailer: null });
 
   const { createServer } = await import('vite');
   const preview = await createServer({

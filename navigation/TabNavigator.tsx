@@ -19,6 +19,7 @@ import { renderTabButton } from './renderTabButton';
 import type { TabRoutes } from './routes';
 import { useInvitationLinks } from './useInvitationLinks';
 import { useNotificationTaps } from './useNotificationTaps';
+import { usePushBanners } from './usePushBanners';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -39,6 +40,7 @@ function buildTabOptions(
 function ExternalEventListener(): null {
   useInvitationLinks();
   useNotificationTaps();
+  usePushBanners();
   return null;
 }
 

@@ -20,7 +20,7 @@ import { phoneLocalNotifications } from './phoneLocalNotifications';
 import { phonePhotos } from './phonePhotos';
 import { phoneFilePicker } from './phoneFilePicker';
 import { PhoneCamera } from './views/PhoneCamera';
-import { phonePush } from './phonePush';
+import { createPhonePush } from './phonePush';
 import { phoneBiometrics } from './phoneBiometrics';
 import { phoneBilling } from './phoneBilling';
 import { selectPhoneMap } from './views/PhoneMap';
@@ -30,6 +30,7 @@ export function createPhoneServices(
   hasMapsKey: boolean,
 ): Services {
   const isForeground = createForegroundFlag();
+  const isOnline = createOnlineFlag(isForeground);
   return {
     serverUrl,
     httpClient: axios.create({ baseURL: serverUrl }),
@@ -37,7 +38,7 @@ export function createPhoneServices(
     keychain: phoneKeychain,
     passwordHasher: phonePasswordHasher,
     clock: createPhoneClock(isForeground),
-    isOnline: createOnlineFlag(isForeground),
+    isOnline,
     isForeground,
     dialogs: phoneDialogs,
     links: phoneLinks,
@@ -50,7 +51,7 @@ export function createPhoneServices(
     localNotifications: phoneLocalNotifications,
     photos: phonePhotos,
     filePicker: phoneFilePicker,
-    push: phonePush,
+    push: createPhonePush({ serverUrl, isOnline, isForeground }),
     biometrics: phoneBiometrics,
     billing: phoneBilling,
     views: {

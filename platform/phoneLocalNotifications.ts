@@ -12,6 +12,7 @@ import notifee, {
 import { escapeHtml } from '../model/common/escapeHtml';
 import { createBufferedEmitter } from '../services/createBufferedEmitter';
 import type {
+  LocalNotification,
   LocalNotifications,
   NotificationPayload,
 } from '../services/device/LocalNotifications';
@@ -23,12 +24,32 @@ const REMINDER_CHANNEL = {
   sound: 'default',
 };
 
+const ACTIVITY_CHANNEL = {
+  ...REMINDER_CHANNEL,
+  id: 'activity',
+  name: 'Messages and requests',
+};
+
 const tapEmitter = createBufferedEmitter<NotificationPayload>();
 let hasReadLaunchTap = false;
 
 /** On Android the library parses a title and a body as HTML. */
 function escapeText(text: string): string {
   return Platform.OS === 'android' ? escapeHtml(text) : text;
+}
+
+function buildNotification(
+  { id, title, body, payload }: LocalNotification,
+  channelId: string,
+): Notification {
+  return {
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    data: { ...payload },
+    android: { channelId, smallIcon: 'ic_notification' },
+    ios: { sound: 'default' },
+  };
 }
 
 function emitTap(notification: Notification | undefined): void {
@@ -79,24 +100,21 @@ export const phoneLocalNotifications: LocalNotifications = {
   openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
 
-  async scheduleNotification({ id, title, body, triggerAt, payload }) {
+  async displayNotification(notification) {
+    await notifee.createChannel(ACTIVITY_CHANNEL);
+    await notifee.displayNotification(
+      buildNotification(notification, ACTIVITY_CHANNEL.id),
+    );
+  },
+
+  async scheduleNotification({ triggerAt, ...notification }) {
     await notifee.createChannel(REMINDER_CHANNEL);
     // The library throws for a timestamp that has passed, as one can during a batch.
     if (triggerAt <= Date.now()) {
       return;
     }
     await notifee.createTriggerNotification(
-      {
-        id,
-        title: escapeText(title),
-        body: escapeText(body),
-        data: { ...payload },
-        android: {
-          channelId: REMINDER_CHANNEL.id,
-          smallIcon: 'ic_notification',
-        },
-        ios: { sound: 'default' },
-      },
+      buildNotification(notification, REMINDER_CHANNEL.id),
       {
         type: TriggerType.TIMESTAMP,
         timestamp: triggerAt,

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Server as SocketServer } from 'socket.io';
+import type { BackgroundTasks } from './backgroundTasks';
 import type { Configuration } from './configuration';
 import type { Database } from './database/tables';
 import type { RateLimiter } from './http/rateLimiter';
@@ -22,6 +23,7 @@ export interface ServerContext extends ServerDependencies {
   database: Database;
   sockets: SocketServer;
   rateLimiter: RateLimiter;
+  backgroundTasks: BackgroundTasks;
   /** Returns the origin for links. It never comes from a request's `Host` header. */
   getPublicUrl(): string;
 }

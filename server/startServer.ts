@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { createBackgroundTasks } from './backgroundTasks';
 import type { Configuration } from './configuration';
 import { createApp } from './createApp';
 import { createDatabase, createPool } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createRateLimiter } from './http/rateLimiter';
+import { answerPresenceQueries } from './realtime/presence';
 import { acceptConnections, createSocketServer } from './realtime/socketServer';
 import type { ServerContext, ServerDependencies } from './ServerContext';
 import { startTimer } from './timer/timerJobs';
@@ -32,11 +34,13 @@ export async function startServer(
     database,
     sockets: createSocketServer(pool, dependencies.logger),
     rateLimiter: createRateLimiter(pool),
+    backgroundTasks: createBackgroundTasks(dependencies.logger),
     getPublicUrl: () => configuration.publicUrl ?? url,
   };
   const httpServer = createServer(createApp(context));
   context.sockets.attach(httpServer);
   acceptConnections(context);
+  answerPresenceQueries(context.sockets);
   await once(
     httpServer.listen(configuration.port, configuration.host),
     'listening',
@@ -52,6 +56,7 @@ export async function startServer(
       await stopTimer();
       // Closing Socket.IO also closes the HTTP server that it is attached to.
       await context.sockets.close();
+      await context.backgroundTasks.waitUntilIdle();
       await database.destroy();
     },
   };

@@ -9,7 +9,7 @@ import { startCalendarSync, type CalendarSync } from './calendar/calendarSync';
 import { startReminders, type Reminders } from './calendar/reminders';
 import { startReceipts, type Receipts } from './receipts/receipts';
 import { startChats, type Chats } from './chats/chats';
-import { startPushDelivery, type PushDelivery } from './push/pushDelivery';
+import { startPushDelivery } from './push/pushDelivery';
 import { startPurchases, type Purchases } from './subscription/purchases';
 
 interface AccountFeatures {
@@ -17,7 +17,7 @@ interface AccountFeatures {
   reminders: Reminders;
   receipts: Receipts;
   purchases: Purchases;
-  pushDelivery: PushDelivery;
+  pushDelivery: AccountResource;
   chats: Chats;
 }
 
@@ -39,8 +39,8 @@ export async function openAccount(
     reminders: startReminders(services, connection),
     receipts: startReceipts(services, connection),
     purchases: startPurchases(services, connection),
-    pushDelivery: startPushDelivery(services, connection),
     chats: startChats(connection),
+    pushDelivery: startPushDelivery(services.push, session.token),
   };
   const resources: AccountResource[] = [connection, ...Object.values(features)];
 

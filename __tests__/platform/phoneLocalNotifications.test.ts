@@ -91,6 +91,21 @@ test('a reminder whose time has passed is skipped', async () => {
   expect(library.createTriggerNotification).not.toHaveBeenCalled();
 });
 
+test('a banner has its own channel and carries what a tap opens', async () => {
+  await phoneLocalNotifications.displayNotification({
+    id: 'notification-1',
+    title: 'Priya needs a sub on bass',
+    body: '$200.00',
+    payload: { kind: 'fillRequest', refId: 'request-1' },
+  });
+
+  expect(library.displayNotification.mock.calls[0][0]).toMatchObject({
+    title: 'Priya needs a sub on bass',
+    data: { kind: 'fillRequest', refId: 'request-1' },
+    android: { channelId: 'activity' },
+  });
+});
+
 test('a background tap reaches a later subscriber', async () => {
   await handleBackgroundEvent({
     type: EventType.PRESS,

@@ -51,8 +51,9 @@ export type FakeServices = Services &
 
 /** Returns one fake phone that talks to the real server at `options.serverUrl`. */
 export function createFakeServices(options: DeviceOptions): FakeServices {
+  const syncServices = createFakeSyncServices(options);
   return {
-    ...createFakeSyncServices(options),
+    ...syncServices,
     keychain: createFakeKeychain(options.openStorage('fake-keychain')),
     dialogs: createFakeDialogs(),
     links: createFakeLinks(),
@@ -65,7 +66,7 @@ export function createFakeServices(options: DeviceOptions): FakeServices {
     localNotifications: createFakeLocalNotifications(),
     photos: createFakePhotos(options),
     filePicker: createFakeFilePicker(),
-    push: createFakePush(),
+    push: createFakePush(syncServices),
     biometrics: createFakeBiometrics(options.openStorage('fake-biometrics')),
     passwordHasher: fakePasswordHasher,
     billing: createFakeBilling(options),

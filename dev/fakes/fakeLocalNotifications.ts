@@ -1,5 +1,6 @@
 import { createBufferedEmitter } from '../../services/createBufferedEmitter';
 import type {
+  LocalNotification,
   LocalNotifications,
   NotificationPayload,
   NotificationPermission,
@@ -18,6 +19,7 @@ export interface FakeLocalNotifications
   permission: ChoiceControl<NotificationPermission>;
   /** Returns the scheduled notifications, soonest first. */
   listScheduled(): ScheduledNotification[];
+  displayedNotifications: LocalNotification[];
   tapNotification(payload: NotificationPayload): void;
 }
 
@@ -36,6 +38,7 @@ export function createFakeLocalNotifications(): FakeLocalNotifications {
     'denied',
   ]);
   const notificationsById = new Map<string, ScheduledNotification>();
+  const displayedNotifications: LocalNotification[] = [];
   const tapEmitter = createBufferedEmitter<NotificationPayload>();
 
   const listScheduled = (): ScheduledNotification[] =>
@@ -45,6 +48,13 @@ export function createFakeLocalNotifications(): FakeLocalNotifications {
 
   const tapNextReminder = (): void => {
     const [notification] = listScheduled();
+    if (notification) {
+      tapEmitter.emitValue(notification.payload);
+    }
+  };
+
+  const tapLatestBanner = (): void => {
+    const notification = displayedNotifications.at(-1);
     if (notification) {
       tapEmitter.emitValue(notification.payload);
     }
@@ -67,7 +77,19 @@ export function createFakeLocalNotifications(): FakeLocalNotifications {
         label: 'Scheduled reminders',
         listLines: () => listScheduled().map(describeNotification),
       },
+      {
+        kind: 'action',
+        label: 'Tap the latest banner',
+        runAction: tapLatestBanner,
+      },
+      {
+        kind: 'log',
+        label: 'Banners',
+        listLines: () =>
+          displayedNotifications.map(({ title, body }) => `${title}: ${body}`),
+      },
     ],
+    displayedNotifications,
     listScheduled,
     tapNotification: tapEmitter.emitValue,
     getPermission: async () => permission.getValue(),
@@ -75,6 +97,11 @@ export function createFakeLocalNotifications(): FakeLocalNotifications {
     openNotificationSettings: grantPermission,
     openExactAlarmSettings: grantPermission,
     listScheduledIds: async () => [...notificationsById.keys()],
+    async displayNotification(notification) {
+      if (permission.getValue() !== 'denied') {
+        displayedNotifications.push(notification);
+      }
+    },
     async scheduleNotification(notification) {
       notificationsById.set(notification.id, notification);
       if (notificationsById.size > IOS_PENDING_LIMIT) {

@@ -1,14 +1,26 @@
-// SKELETON
+import { FillInboxScreen } from '../../screens/fill/FillInboxScreen';
+import { FillRequestCreateScreen } from '../../screens/fill/FillRequestCreateScreen';
+import { FillRequestScreen } from '../../screens/fill/FillRequestScreen';
 import { Stack } from '../Stack';
 
 export type FillRoutes = {
-  FillRequest: {
+  FillInbox: { fillRequestId: string } | undefined;
+  FillRequest: { fillRequestId: string };
+  FillRequestCreate: {
     showId?: string;
-    fillRequestId?: string;
     instrument?: string;
-    payCents?: number;
+    payCents?: number | null;
+    message?: string;
   };
-  FillInbox: undefined;
 };
 
-export const FILL_SCREENS = <Stack.Group>{null}</Stack.Group>;
+export const FILL_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="FillInbox" component={FillInboxScreen} />
+    <Stack.Screen name="FillRequest" component={FillRequestScreen} />
+    <Stack.Screen
+      name="FillRequestCreate"
+      component={FillRequestCreateScreen}
+    />
+  </Stack.Group>
+);

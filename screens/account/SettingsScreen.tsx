@@ -9,6 +9,7 @@ import { useAppearance } from '../../contexts/AppContext';
 import { useAsyncAction } from '../../contexts/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { BiometricLockSwitch } from './lock/BiometricLockSwitch';
+import { EmailAlertsSwitch } from './EmailAlertsSwitch';
 import { useSignOutConfirmation } from './useSignOutConfirmation';
 
 const THEME_OPTIONS = buildOptions(['dark', 'light'], {
@@ -39,6 +40,7 @@ export function SettingsScreen({
             error={errorMessage ?? undefined}
           />
           <BiometricLockSwitch />
+          <EmailAlertsSwitch />
         </PaddedStack>
         <LinkRow
           icon="account-outline"

@@ -15,7 +15,7 @@ import {
 } from '../../model/gear/gearPost';
 import { PositionField } from '../map/PositionField';
 import { DeadlineFields } from './DeadlineFields';
-import { SendBar } from './SendBar';
+import { SendBar } from '../../components/inputs/SendBar';
 
 export function GearPostCreateScreen(): ReactElement {
   const { dialogs } = useServices();

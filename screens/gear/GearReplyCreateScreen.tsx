@@ -8,7 +8,7 @@ import { useDraft } from '../../contexts/editing/useDraft';
 import { useGearApi } from '../../contexts/gear/useGearApi';
 import { gearReplySchema, MAX_REPLY_LENGTH } from '../../model/gear/gearPost';
 import type { ScreenProps } from '../../navigation/routes';
-import { SendBar } from './SendBar';
+import { SendBar } from '../../components/inputs/SendBar';
 
 export function GearReplyCreateScreen({
   route,

@@ -14,6 +14,7 @@ import { joinDetails } from '../../formatters/text';
 import { isCurrentSlot, sortSlots } from '../../model/lineup/slots';
 import { getShowName } from '../../model/shows/show';
 import type { ScreenProps } from '../../navigation/routes';
+import { ShowFillRequests } from '../fill/ShowFillRequests';
 import { FillFromBandButton } from './FillFromBandButton';
 import { AddPlayerButton } from './players/AddPlayerButton';
 import { ShowJoinRequests } from './requests/ShowJoinRequests';
@@ -41,7 +42,12 @@ export function LineupScreen({ route }: ScreenProps<'Lineup'>): ReactElement {
         getSectionTitle={slot =>
           isCurrentSlot(slot) ? 'Players' : 'Not playing'
         }
-        header={<ShowJoinRequests show={show} />}
+        header={
+          <>
+            <ShowFillRequests show={show} />
+            <ShowJoinRequests show={show} />
+          </>
+        }
         empty={
           <EmptyState
             icon="account-music-outline"

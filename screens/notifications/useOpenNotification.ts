@@ -43,7 +43,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
         case 'chatMessage':
           return navigation.navigate('Chat', { chatId: refId });
         case 'fillRequest':
-          return navigation.navigate('FillInbox');
+          return navigation.navigate('FillInbox', { fillRequestId: refId });
         case 'fillAnswer':
           return navigation.navigate('FillRequest', { fillRequestId: refId });
         case 'gearPost':

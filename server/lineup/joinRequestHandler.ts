@@ -3,19 +3,9 @@ import {
   isRequestedShow,
   type JoinRequest,
 } from '../../model/lineup/joinRequest';
-import {
-  getLineupMemberId,
-  isActiveMember,
-  LINEUP_MEMBER_COMPUTED_DEFAULTS,
-  type LineupMember,
-} from '../../model/lineup/lineupMember';
-import {
-  DEFAULT_TERMS,
-  describePayerConflict,
-  pickTerms,
-} from '../../model/lineup/terms';
+import { isActiveMember } from '../../model/lineup/lineupMember';
+import { DEFAULT_TERMS, describePayerConflict } from '../../model/lineup/terms';
 import { MutationError } from '../../model/sync/MutationError';
-import { writeRecord } from '../../model/sync/recordWrites';
 import {
   findReachableUser,
   UNREACHABLE_MESSAGE,
@@ -28,6 +18,7 @@ import {
   type Upsert,
 } from '../sync/RecordHandler';
 import type { RecordTransaction } from '../sync/RecordTransaction';
+import { writeConfirmedSlot } from './writeConfirmedSlot';
 
 type RequestUpsert = Upsert<JoinRequest>;
 
@@ -105,39 +96,6 @@ async function authorizeAnswer(upsert: RequestUpsert): Promise<JoinRequest> {
   return next;
 }
 
-function writeConfirmedSlot(
-  transaction: RecordTransaction,
-  request: JoinRequest,
-  showId: string,
-): void {
-  const { ownerId: userId, updatedAt } = request;
-  const existingSlot = transaction.records
-    .listByShow('lineupMember', showId)
-    .find(member => member.userId === userId);
-  const fields = { ...pickTerms(request), status: 'confirmed' as const };
-  const slot: LineupMember = {
-    ...LINEUP_MEMBER_COMPUTED_DEFAULTS,
-    id: getLineupMemberId(showId, userId),
-    ownerId: request.leaderId,
-    showId,
-    userId,
-    contactId: null,
-    name: request.playerName,
-    ...existingSlot,
-    ...fields,
-    updatedAt: Math.max(updatedAt, existingSlot?.updatedAt ?? 0),
-  };
-  // An earlier edit of the slot from an offline device must lose to the confirmation.
-  const { fieldUpdatedAt } = transaction.getRowMetadata(
-    'lineupMember',
-    slot.id,
-  );
-  for (const name of Object.keys(fields)) {
-    fieldUpdatedAt[name] = slot.updatedAt;
-  }
-  writeRecord(transaction.records, 'lineupMember', slot, updatedAt);
-}
-
 function notifyOfRequest(
   transaction: RecordTransaction,
   request: JoinRequest,
@@ -175,7 +133,13 @@ export const joinRequestHandler: RecordHandler<JoinRequest> = {
       const title = `${next.leaderName} declined your request`;
       await notifyOfRequest(transaction, next, ownerId, title);
     } else if (next?.showId) {
-      writeConfirmedSlot(transaction, next, next.showId);
+      await writeConfirmedSlot(transaction, {
+        ...next,
+        showId: next.showId,
+        ownerId: leaderId,
+        userId: ownerId,
+        name: next.playerName,
+      });
     }
   },
 };

@@ -2,6 +2,7 @@ import type { Notification } from '../../model/notifications/notification';
 import type { RecordSet } from '../../model/sync/RecordSet';
 import { getUserRoom } from '../realtime/rooms';
 import type { ServerContext } from '../ServerContext';
+import { sendEmailAlerts } from './sendEmailAlerts';
 
 function listNewNotifications(records: RecordSet): Notification[] {
   return records.listAll('notification').filter(({ id, createdAt }) => {
@@ -13,14 +14,16 @@ function listNewNotifications(records: RecordSet): Notification[] {
   });
 }
 
-/** Emits `notification:new` for each notification that a committed transaction created in `records`. */
+/** Delivers the notifications that a committed transaction created in `records`, as `notification:new` and by email. */
 export function deliverNotifications(
   context: ServerContext,
   records: RecordSet,
 ): void {
-  for (const notification of listNewNotifications(records)) {
+  const notifications = listNewNotifications(records);
+  for (const notification of notifications) {
     context.sockets
       .to(getUserRoom(notification.ownerId))
       .emit('notification:new', notification);
   }
+  context.backgroundTasks.addTask(sendEmailAlerts(context, notifications));
 }

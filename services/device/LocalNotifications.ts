@@ -6,13 +6,16 @@ export interface NotificationPayload {
   refId: string;
 }
 
-export interface ScheduledNotification {
+export interface LocalNotification {
   id: string;
   title: string;
   body: string;
+  payload: NotificationPayload;
+}
+
+export interface ScheduledNotification extends LocalNotification {
   /** Epoch milliseconds. */
   triggerAt: number;
-  payload: NotificationPayload;
 }
 
 /** With `inexact`, Android allows notifications but not exact alarms, so one can be an hour late. */
@@ -25,6 +28,8 @@ export interface LocalNotifications {
   requestPermission(): Promise<void>;
   openNotificationSettings(): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
+  /** Displays `notification` now, in place of any that has the same id. */
+  displayNotification(notification: LocalNotification): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   /** Replaces any scheduled notification that has the same id. */
   scheduleNotification(notification: ScheduledNotification): Promise<void>;

@@ -1,6 +1,11 @@
 import { io, type Socket } from 'socket.io-client';
 import type { SyncServices } from '../Services';
 
+export type RealtimeServices = Pick<
+  SyncServices,
+  'serverUrl' | 'isOnline' | 'isForeground'
+>;
+
 export interface RealtimeConnection {
   socket: Socket;
   /** Connects again after the server refused or closed the socket, which Socket.IO does not retry. */
@@ -13,7 +18,7 @@ export interface RealtimeConnection {
  * so the server knows that the user cannot be reached live.
  */
 export function openRealtimeConnection(
-  { serverUrl, isOnline, isForeground }: SyncServices,
+  { serverUrl, isOnline, isForeground }: RealtimeServices,
   token: string,
 ): RealtimeConnection {
   const socket = io(serverUrl, {

@@ -1,15 +1,11 @@
-// SKELETON
-import type { Services } from '../../services/Services';
-import type { AccountConnection, AccountResource } from '../accountConnection';
+import type { Push } from '../../services/device/Push';
+import type { AccountResource } from '../accountConnection';
 
-export interface PushDelivery extends AccountResource {}
-
-export function startPushDelivery(
-  _services: Services,
-  _connection: AccountConnection,
-): PushDelivery {
+/** Keeps the device registered for push messages for as long as the account is signed in. */
+export function startPushDelivery(push: Push, token: string): AccountResource {
+  push.register(token);
   return {
-    close: async () => undefined,
+    close: async () => push.unregister(),
     clearSyncedData: async () => undefined,
   };
 }

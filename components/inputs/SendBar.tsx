@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
-import { Button } from '../../components/inputs/Button';
-import { ActionBar } from '../../components/layout/ActionBar';
-import { Stack } from '../../components/layout/containers';
+import { StatusMessage } from '../feedback/StatusMessage';
+import { SyncStatusIndicator } from '../feedback/SyncStatusIndicator';
+import { Button } from './Button';
+import { ActionBar } from '../layout/ActionBar';
+import { Stack } from '../layout/containers';
 import { useRecordState } from '../../contexts/AccountContext';
 import { useAsyncAction } from '../../contexts/useAsyncAction';
 
