@@ -8,6 +8,7 @@ import { formatSetTimes, SHOW_STATUS_LABELS } from '../../formatters/shows';
 import { formatCount, joinDetails } from '../../formatters/text';
 import type { LineupMember } from '../../model/lineup/lineupMember';
 import { getShowName, type Show } from '../../model/shows/show';
+import { getUserPayCents } from '../../model/shows/userShows';
 import { ListRow } from '../lists/ListRow';
 import { ShowDate } from './ShowDate';
 
@@ -40,13 +41,15 @@ export const ShowRow = memo(function ShowRowContent({
   const navigation = useNavigation();
   const { userId } = useAccount();
   const { clock } = useServices();
-  const members = useTable('lineupMember').listByShow(show.id);
+  const members = useTable('lineupMember');
 
   const isOwner = show.ownerId === userId;
-  const payCents = isOwner
-    ? show.feeCents
-    : members.find(member => member.userId === userId)?.agreedPayCents;
-  const openState = describeOpenState(show, members, userId);
+  const payCents = getUserPayCents(members, show, userId);
+  const openState = describeOpenState(
+    show,
+    members.listByShow(show.id),
+    userId,
+  );
 
   return (
     <ListRow

@@ -14,6 +14,17 @@ export function findUserSlot(
   return members.listByShow(showId).find(member => member.userId === userId);
 }
 
+/** Returns the fee of `show` for its owner, and their own agreed pay for a member. */
+export function getUserPayCents(
+  members: RecordTable<LineupMember>,
+  show: Show,
+  userId: string,
+): number | null {
+  return show.ownerId === userId
+    ? show.feeCents
+    : (findUserSlot(members, show.id, userId)?.agreedPayCents ?? null);
+}
+
 /** Returns the shows that `userId` owns, plays or is invited to, in order of start. */
 export function listUserShows(tables: ShowTables, userId: string): Show[] {
   return tables.show
