@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PasswordResetScreen } from '../screens/account/PasswordResetScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { Stack, STACK_OPTIONS } from './Stack';
@@ -8,6 +9,7 @@ export function SignedOutNavigator(): ReactElement {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
     </Stack.Navigator>
   );
 }

@@ -47,6 +47,7 @@ export type StackRoutes = AccountRoutes &
   NetworkRoutes & {
     Welcome: undefined;
     SignIn: { mode: 'signIn' | 'signUp' };
+    PasswordReset: { email: string };
     FirstDownload: undefined;
     ProfileSetup: undefined;
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;

@@ -23,6 +23,9 @@ const environmentSchema = z.object({
     )
     .transform(url => url.replace(/\/$/, ''))
     .optional(),
+  SUPPORT_EMAIL: z
+    .email('Expected an address such as help@example.com')
+    .optional(),
   SMTP_URL: z
     .url({
       protocol: /^smtps?$/,
@@ -50,6 +53,8 @@ export interface Configuration {
   trustedProxyCount: number;
   /** The origin of the links that users send. Null means the address that the server listens on. */
   publicUrl: string | null;
+  /** The contact address on the terms and privacy pages. */
+  supportEmail: string | null;
   smtp: SmtpSettings | null;
 }
 
@@ -83,6 +88,7 @@ export function readConfiguration(
     logLevel: variables.LOG_LEVEL,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     publicUrl: variables.PUBLIC_URL ?? null,
+    supportEmail: variables.SUPPORT_EMAIL ?? null,
     smtp: url ? { url, from } : null,
   };
 }

@@ -20,6 +20,7 @@ import { createReportRouter } from './moderation/reportRouter';
 import { createAssistantRouter } from './assistant/assistantRouter';
 import { createSubscriptionRouter } from './subscription/subscriptionRouter';
 import { createAccountRouter } from './account/accountRouter';
+import { createPasswordResetRouter } from './account/passwordResetRouter';
 import { createLegalRouter } from './legal/legalRouter';
 
 export function createApp(context: ServerContext): Express {
@@ -55,6 +56,7 @@ export function createApp(context: ServerContext): Express {
   app.use('/assistant', createAssistantRouter(context));
   app.use('/subscription', createSubscriptionRouter(context));
   app.use('/account', createAccountRouter(context));
+  app.use('/password-reset', createPasswordResetRouter(context));
   app.use('/legal', createLegalRouter(context));
 
   app.use(rejectUnknownRoute, createErrorHandler(context.logger));

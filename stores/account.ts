@@ -1,5 +1,6 @@
 import type { AuthResponse } from '../model/account/credentials';
 import type { StoreServices } from '../services/Services';
+import { removeKeys } from '../services/storage/jsonStorage';
 import {
   openAccountConnection,
   type AccountConnection,
@@ -22,7 +23,10 @@ interface AccountFeatures {
 }
 
 /** Everything that belongs to the signed-in user. */
-export type Account = AccountConnection & AccountFeatures;
+export interface Account extends AccountConnection, AccountFeatures {
+  /** After `clearSyncedData`, removes everything else that the account has on the device. */
+  clearUnsentData(): Promise<void>;
+}
 
 export async function openAccount(
   services: StoreServices,
@@ -55,6 +59,11 @@ export async function openAccount(
         ...resources.map(resource => resource.clearSyncedData()),
         services.sharing.deleteSharedFiles(),
       ]);
+    },
+    async clearUnsentData() {
+      const { storage } = connection;
+      await removeKeys(storage, await storage.getAllKeys());
+      await features.receipts.deleteUnsentImages();
     },
   };
 }

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AccountDeletion } from '../model/account/accountDeletion';
 import type { AuthResponse, Credentials } from '../model/account/credentials';
 import { getUserMessage } from '../model/common/UserFacingError';
+import { requestAccountDeletion } from '../services/api/accountApi';
 import { createApiClient } from '../services/api/ApiClient';
 import {
   requestLogin,
@@ -10,7 +12,7 @@ import {
 import { createTaskQueue } from '../services/createTaskQueue';
 import type { StoreServices } from '../services/Services';
 import { openAccount, type Account } from './account';
-import { updateLockSecret } from './lock/lockSecret';
+import { deleteLockSecret, updateLockSecret } from './lock/lockSecret';
 import {
   openLockStore,
   savePasswordVerifier,
@@ -23,7 +25,7 @@ export const SESSION_SECRET_NAME = 'session';
 export type Session =
   | { status: 'loading' }
   | { status: 'failed'; message: string }
-  | { status: 'signedOut'; reason: 'none' | 'revoked' }
+  | { status: 'signedOut'; reason: 'none' | 'revoked' | 'deleted' }
   | { status: 'signedIn'; account: Account; lockStore: LockStore };
 
 export interface SessionState {
@@ -36,6 +38,8 @@ export interface SessionState {
   updatePasswordVerifier(newPassword: string): Promise<void>;
   /** Removes the account's synced data from the device, and keeps its unsent changes. */
   signOut(): Promise<void>;
+  /** Deletes the account on the server, then all of its data on the device, unsent changes included. */
+  deleteAccount(deletion: AccountDeletion): Promise<void>;
   /** Stops the account's activity when the app unmounts, and stays signed in. */
   suspendSession(): Promise<void>;
 }
@@ -116,6 +120,19 @@ export function createSessionStore(
       }
     };
 
+    const deleteAccount = async (deletion: AccountDeletion): Promise<void> => {
+      const account = getAccount();
+      if (account) {
+        await requestAccountDeletion(account.api, deletion);
+        await keychain.deleteSecret(SESSION_SECRET_NAME);
+        await deleteLockSecret(keychain, account.userId);
+        setState({ session: { status: 'signedOut', reason: 'deleted' } });
+        await account.close();
+        await account.clearSyncedData();
+        await account.clearUnsentData();
+      }
+    };
+
     const suspendSession = async (): Promise<void> => {
       const account = getAccount();
       setState({ session: { status: 'loading' } });
@@ -143,6 +160,7 @@ export function createSessionStore(
           }
         }),
       signOut: () => enqueueTask(signOut),
+      deleteAccount: deletion => enqueueTask(() => deleteAccount(deletion)),
       suspendSession: () => enqueueTask(suspendSession),
     };
   });

@@ -1,6 +1,10 @@
 import { scheduleFormatter } from '../../formatters/calendar';
 import { createSessionStore } from '../../stores/sessionStore';
 import {
+  submitPasswordChange,
+  submitPasswordReset,
+} from '../support/passwordScreens';
+import {
   createTestServices,
   renderApp,
   renderSignedInApp,
@@ -188,4 +192,29 @@ test('with nothing enrolled, the Settings switch says what to set up', async () 
   await pressLockSwitch(app);
 
   expect(await app.findByText(/^Set up a fingerprint or face/)).toBeVisible();
+});
+
+test('a changed password unlocks with no connection', async () => {
+  const { app } = await setUpLock();
+  await submitPasswordChange(app, PASSWORD, 'a new password');
+  await app.answerDialog('OK');
+  app.services.isOnline.setValue(false);
+  const restartedApp = await restartAtPassword(app);
+
+  await submitPassword(restartedApp, 'a new password');
+
+  expect(await restartedApp.findByLabelText('Home tab')).toBeVisible();
+});
+
+test('a reset password unlocks with no connection', async () => {
+  const { theo, app } = await setUpLock();
+  await signOut(app);
+  await submitPasswordReset(server, app, theo.email, 'a new password');
+  await app.findByLabelText('Home tab');
+  app.services.isOnline.setValue(false);
+  const restartedApp = await restartAtPassword(app);
+
+  await submitPassword(restartedApp, 'a new password');
+
+  expect(await restartedApp.findByLabelText('Home tab')).toBeVisible();
 });

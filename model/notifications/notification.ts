@@ -42,6 +42,8 @@ export interface NotificationContent {
 
 /** `ownerId` is the recipient, who may change only `read`. */
 export interface Notification extends OwnedRecord, NotificationContent {
+  /** The user who caused it, or null for a timer or a web page. It is deleted with their account. */
+  senderId: string | null;
   read: boolean;
   /** ISO 8601 instant. */
   createdAt: string;

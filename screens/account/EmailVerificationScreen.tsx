@@ -3,16 +3,14 @@ import { LabeledValue } from '../../components/feedback/LabeledValue';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
 import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
-import { HeaderPanel } from '../../components/layout/HeaderPanel';
-import { Screen } from '../../components/layout/Screen';
 import { Body } from '../../components/text';
+import { useEmailVerification } from '../../contexts/account/useEmailVerification';
 import { useAccount, useRecord } from '../../contexts/AccountContext';
 import { useDraft } from '../../contexts/editing/useDraft';
 import { useAsyncAction } from '../../contexts/useAsyncAction';
 import { emailCodeFormSchema } from '../../model/account/emailCode';
 import type { ScreenProps } from '../../navigation/routes';
-import { useEmailVerification } from '../../contexts/account/useEmailVerification';
+import { AccountFormScreen } from './AccountFormScreen';
 import { EmailCodeField } from './EmailCodeField';
 
 export function EmailVerificationScreen({
@@ -41,51 +39,54 @@ export function EmailVerificationScreen({
   };
 
   return (
-    <Screen>
-      <HeaderPanel title="Email" />
-      <ScrollContent>
-        <PaddedStack>
-          <LabeledValue label="Your address" value={account?.email ?? ''} />
+    <AccountFormScreen
+      title="Email"
+      errorMessage={errorMessage}
+      footer={
+        <ActionBar>
           {step === 'request' && (
-            <Body>
-              Verify it, and invitations sent to this address arrive right in
-              the app. Musicians who have it in their contacts can find you too.
-            </Body>
+            <Button label="Send code" variant="primary" onPress={requestCode} />
           )}
           {step === 'confirm' && (
-            <>
-              <Body aria-live="polite">
-                {sentCount > 1
-                  ? 'We sent a new code. The earlier one no longer works.'
-                  : 'We emailed you a code.'}
-              </Body>
-              <EmailCodeField {...draft.bindField('code')} />
-            </>
+            <Button label="New code" onPress={requestCode} />
+          )}
+          {step === 'confirm' && (
+            <Button label="Verify" variant="primary" onPress={confirmCode} />
           )}
           {step === 'verified' && (
-            <StatusMessage
-              tone="success"
-              title="Verified"
-              detail="Invitations sent to this address arrive right in the app."
+            <Button
+              label="Done"
+              variant="primary"
+              onPress={navigation.goBack}
             />
           )}
-          {errorMessage && <StatusMessage tone="error" title={errorMessage} />}
-        </PaddedStack>
-      </ScrollContent>
-      <ActionBar>
-        {step === 'request' && (
-          <Button label="Send code" variant="primary" onPress={requestCode} />
-        )}
-        {step === 'confirm' && (
-          <Button label="New code" onPress={requestCode} />
-        )}
-        {step === 'confirm' && (
-          <Button label="Verify" variant="primary" onPress={confirmCode} />
-        )}
-        {step === 'verified' && (
-          <Button label="Done" variant="primary" onPress={navigation.goBack} />
-        )}
-      </ActionBar>
-    </Screen>
+        </ActionBar>
+      }
+    >
+      <LabeledValue label="Your address" value={account?.email ?? ''} />
+      {step === 'request' && (
+        <Body>
+          Verify it, and invitations sent to this address arrive right in the
+          app. Musicians who have it in their contacts can find you too.
+        </Body>
+      )}
+      {step === 'confirm' && (
+        <>
+          <Body aria-live="polite">
+            {sentCount > 1
+              ? 'We sent a new code. The earlier one no longer works.'
+              : 'We emailed you a code.'}
+          </Body>
+          <EmailCodeField {...draft.bindField('code')} />
+        </>
+      )}
+      {step === 'verified' && (
+        <StatusMessage
+          tone="success"
+          title="Verified"
+          detail="Invitations sent to this address arrive right in the app."
+        />
+      )}
+    </AccountFormScreen>
   );
 }

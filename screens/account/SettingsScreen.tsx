@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/inputs/Button';
 import { buildOptions, OptionField } from '../../components/inputs/OptionGrid';
 import { PaddedStack, ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
@@ -8,6 +9,8 @@ import { useAccount, useRecord } from '../../contexts/AccountContext';
 import { useAppearance } from '../../contexts/AppContext';
 import { useAsyncAction } from '../../contexts/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routes';
+import { ExportDataButton } from './ExportDataButton';
+import { LegalLinks } from './LegalLinks';
 import { BiometricLockSwitch } from './lock/BiometricLockSwitch';
 import { EmailAlertsSwitch } from './EmailAlertsSwitch';
 import { useSignOutConfirmation } from './useSignOutConfirmation';
@@ -56,6 +59,11 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('EmailVerification')}
         />
         <LinkRow
+          icon="key-outline"
+          title="Change password"
+          onPress={() => navigation.navigate('PasswordChange')}
+        />
+        <LinkRow
           icon="calendar-sync-outline"
           title="Calendar and reminders"
           onPress={() => navigation.navigate('CalendarSettings')}
@@ -71,6 +79,15 @@ export function SettingsScreen({
           subtitle={account?.email}
           onPress={confirmSignOut}
         />
+        <PaddedStack>
+          <ExportDataButton />
+          <Button
+            label="Delete account"
+            variant="destructive"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+          <LegalLinks />
+        </PaddedStack>
       </ScrollContent>
     </Screen>
   );

@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
-import { StatusMessage } from '../../components/feedback/StatusMessage';
+import { View } from 'react-native';
 import { Button } from '../../components/inputs/Button';
+import { LinkButton } from '../../components/inputs/LinkButton';
 import { PasswordField } from '../../components/inputs/PasswordField';
 import {
   EMAIL_INPUT_PROPS,
   TextField,
 } from '../../components/inputs/TextField';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
-import { HeaderPanel } from '../../components/layout/HeaderPanel';
-import { Screen } from '../../components/layout/Screen';
+import { Caption } from '../../components/text';
 import { useSession } from '../../contexts/AppContext';
 import { useDraft } from '../../contexts/editing/useDraft';
 import { useAsyncAction } from '../../contexts/useAsyncAction';
-import { loginSchema, signupSchema } from '../../model/account/credentials';
+import {
+  loginSchema,
+  NEW_PASSWORD_HINT,
+  signupSchema,
+} from '../../model/account/credentials';
 import type { ScreenProps } from '../../navigation/routes';
+import { AccountFormScreen } from './AccountFormScreen';
+import { LegalLinks } from './LegalLinks';
 
 const FORMS = {
   signIn: {
@@ -27,11 +32,14 @@ const FORMS = {
     title: 'Create account',
     schema: signupSchema,
     autoComplete: 'new-password',
-    passwordHint: 'At least 8 characters.',
+    passwordHint: NEW_PASSWORD_HINT,
   },
 } as const;
 
-export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({
+  navigation,
+  route,
+}: ScreenProps<'SignIn'>): ReactElement {
   const { mode } = route.params;
   const form = FORMS[mode];
   const { signIn, signUp } = useSession();
@@ -48,34 +56,49 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
   };
 
   return (
-    <Screen>
-      <HeaderPanel title={form.title} />
-      <ScrollContent>
-        <PaddedStack>
-          {errorMessage && <StatusMessage tone="error" title={errorMessage} />}
-          <TextField
-            label="Email"
-            {...EMAIL_INPUT_PROPS}
-            {...draft.bindField('email')}
+    <AccountFormScreen
+      title={form.title}
+      errorMessage={errorMessage}
+      footer={
+        <ActionBar>
+          <Button
+            label={form.title}
+            variant="primary"
+            disabled={isRunning}
+            onPress={submitCredentials}
           />
-          <PasswordField
-            label="Password"
-            hint={form.passwordHint}
-            autoComplete={form.autoComplete}
-            enterKeyHint="go"
-            onSubmitEditing={submitCredentials}
-            {...draft.bindField('password')}
-          />
-        </PaddedStack>
-      </ScrollContent>
-      <ActionBar>
-        <Button
-          label={form.title}
-          variant="primary"
-          disabled={isRunning}
-          onPress={submitCredentials}
+        </ActionBar>
+      }
+    >
+      <TextField
+        label="Email"
+        {...EMAIL_INPUT_PROPS}
+        {...draft.bindField('email')}
+      />
+      <PasswordField
+        label="Password"
+        hint={form.passwordHint}
+        autoComplete={form.autoComplete}
+        enterKeyHint="go"
+        onSubmitEditing={submitCredentials}
+        {...draft.bindField('password')}
+      />
+      {mode === 'signIn' ? (
+        <LinkButton
+          label="Forgot your password?"
+          onPress={() =>
+            navigation.navigate('PasswordReset', { email: draft.values.email })
+          }
         />
-      </ActionBar>
-    </Screen>
+      ) : (
+        <View>
+          <Caption>
+            By creating an account you accept the terms of use and the privacy
+            policy.
+          </Caption>
+          <LegalLinks />
+        </View>
+      )}
+    </AccountFormScreen>
   );
 }

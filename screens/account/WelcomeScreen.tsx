@@ -9,8 +9,7 @@ export function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactElement {
   const { session } = useSession();
-  const wasRevoked =
-    session.status === 'signedOut' && session.reason === 'revoked';
+  const reason = session.status === 'signedOut' ? session.reason : 'none';
   return (
     <BrandedScreen
       title="Gigtill"
@@ -29,7 +28,10 @@ export function WelcomeScreen({
         </>
       }
     >
-      {wasRevoked && (
+      {reason === 'deleted' && (
+        <StatusMessage tone="success" title="Your account is deleted" />
+      )}
+      {reason === 'revoked' && (
         <StatusMessage
           tone="warning"
           title="You were signed out"

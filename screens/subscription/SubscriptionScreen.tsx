@@ -3,15 +3,14 @@ import styled from 'styled-components/native';
 import { MissingRecordScreen } from '../../components/feedback/MissingRecordScreen';
 import { QueryPlaceholder } from '../../components/feedback/QueryPlaceholder';
 import { Button } from '../../components/inputs/Button';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { Row, ScrollContent } from '../../components/layout/containers';
+import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { Body } from '../../components/text';
 import { useAccount } from '../../contexts/AccountContext';
-import { useServices } from '../../contexts/AppContext';
 import { useSubscription } from '../../contexts/subscription/useSubscription';
+import { useOpenWebPage } from '../../contexts/useOpenWebPage';
 import { useServerQuery } from '../../contexts/useServerQuery';
 import type { SubscriptionState } from '../../model/account/subscription';
 import {
@@ -19,6 +18,7 @@ import {
   type SubscriptionPlan,
 } from '../../model/subscription/purchase';
 import { SPACING } from '../../theme/metrics';
+import { LegalLinks } from '../account/LegalLinks';
 import { PlanOptions } from './PlanOptions';
 import { PurchaseFeedback } from './PurchaseFeedback';
 import { SubscriptionFigures } from './SubscriptionFigures';
@@ -37,15 +37,12 @@ const Summary = styled(Body)`
   padding: ${SPACING.medium}px ${SPACING.medium}px 0px;
 `;
 
-const Links = styled(Row)`
-  flex-wrap: wrap;
-  row-gap: 0px;
-  column-gap: ${SPACING.medium}px;
+const Links = styled.View`
   padding: 0px ${SPACING.medium}px;
 `;
 
 export function SubscriptionScreen(): ReactElement {
-  const { links, dialogs, serverUrl } = useServices();
+  const openPage = useOpenWebPage();
   const subscription = useSubscription();
   const pricesQuery = useServerQuery(useAccount().purchases.loadPrices);
   const actions = usePurchaseActions();
@@ -55,14 +52,6 @@ export function SubscriptionScreen(): ReactElement {
   }
   const { state, store } = subscription;
   const isActive = state === 'active';
-
-  const openPage = (url: string): Promise<void> =>
-    links.openUrl(url).catch(() =>
-      dialogs.showAlert({
-        title: 'Open this page in a browser',
-        message: url,
-      }),
-    );
 
   return (
     <Screen>
@@ -80,14 +69,7 @@ export function SubscriptionScreen(): ReactElement {
           />
         )}
         <Links>
-          <LinkButton
-            label="Terms of use"
-            onPress={() => openPage(`${serverUrl}/legal/terms`)}
-          />
-          <LinkButton
-            label="Privacy policy"
-            onPress={() => openPage(`${serverUrl}/legal/privacy`)}
-          />
+          <LegalLinks />
         </Links>
       </ScrollContent>
       <PurchaseFeedback actions={actions} state={state} />

@@ -10,7 +10,7 @@ import type { ServerContext } from '../ServerContext';
 import { startTrial } from '../subscription/subscriptions';
 import type { RecordTransaction } from '../sync/RecordTransaction';
 import { runTransaction } from '../sync/runTransaction';
-import { hashPassword, verifyPassword } from './passwords';
+import { hashPassword } from './passwords';
 
 function publishAccount(
   transaction: RecordTransaction,
@@ -79,27 +79,4 @@ export function markEmailVerified(
     publishAccount(transaction, account);
     await linkContacts(transaction, account);
   });
-}
-
-/** Returns the user id that `credentials` belong to, or throws a 401. */
-export async function authenticateCredentials(
-  context: ServerContext,
-  credentials: Credentials,
-): Promise<string> {
-  const account = await context.database
-    .selectFrom('accounts')
-    .select(['id', 'passwordHash'])
-    .where('email', '=', credentials.email)
-    .executeTakeFirst();
-  if (
-    !account ||
-    !(await verifyPassword(account.passwordHash, credentials.password))
-  ) {
-    throw new HttpError(
-      401,
-      'invalid_credentials',
-      'That email and password don’t match.',
-    );
-  }
-  return account.id;
 }

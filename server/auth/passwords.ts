@@ -7,9 +7,14 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
 }
 
-export function verifyPassword(
-  passwordHash: string,
+/** A missing `passwordHash` matches nothing and takes as long, so timing does not reveal that it is missing. */
+export async function verifyPassword(
+  passwordHash: string | undefined,
   password: string,
 ): Promise<boolean> {
+  if (passwordHash === undefined) {
+    await hashPassword(password);
+    return false;
+  }
   return verify(passwordHash, password.normalize('NFKC'));
 }

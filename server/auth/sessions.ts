@@ -57,7 +57,14 @@ export async function authenticateToken(
   return { userId: row.userId, tokenHash };
 }
 
-/** Deletes a session and closes its sockets on every instance. */
+/** Closes the sockets of a session on every instance. */
+export function disconnectSession(
+  { sockets }: ServerContext,
+  tokenHash: string,
+): void {
+  sockets.in(getSessionRoom(tokenHash)).disconnectSockets(true);
+}
+
 export async function revokeSession(
   context: ServerContext,
   tokenHash: string,
@@ -66,7 +73,7 @@ export async function revokeSession(
     .deleteFrom('sessions')
     .where('tokenHash', '=', tokenHash)
     .execute();
-  context.sockets.in(getSessionRoom(tokenHash)).disconnectSockets(true);
+  disconnectSession(context, tokenHash);
 }
 
 export async function deleteExpiredSessions(

@@ -3,6 +3,7 @@ import {
   isActiveMember,
   type LineupMember,
 } from '../../model/lineup/lineupMember';
+import type { Show } from '../../model/shows/show';
 import { getSetStartInstant } from '../../model/shows/showTimes';
 import type { RecordSet } from '../../model/sync/RecordSet';
 import { writeRecord } from '../../model/sync/recordWrites';
@@ -22,6 +23,13 @@ export function hasPayment(records: RecordSet, slot: LineupMember): boolean {
     );
 }
 
+export function isAwaitingStart(show: Show, now: number): boolean {
+  return (
+    (show.status === 'draft' || show.status === 'booked') &&
+    getSetStartInstant(show) > now
+  );
+}
+
 export function isInLineup(
   records: RecordSet,
   showId: string,
@@ -36,7 +44,7 @@ export function isInLineup(
 export function updateSlot(
   transaction: RecordTransaction,
   slot: LineupMember,
-  fields: Partial<Pick<LineupMember, 'userId' | 'status'>>,
+  fields: Partial<LineupMember>,
 ): void {
   const { records, now } = transaction;
   const next = { ...slot, ...fields, updatedAt: now };
@@ -65,10 +73,7 @@ export async function findInviteeId(
   if (!contact?.linkedUserId || !show) {
     return undefined;
   }
-  const isUpcoming =
-    (show.status === 'draft' || show.status === 'booked') &&
-    getSetStartInstant(show) > now;
-  if (!isUpcoming || hasPayment(records, slot)) {
+  if (!isAwaitingStart(show, now) || hasPayment(records, slot)) {
     return undefined;
   }
   const user = await findReachableUser(

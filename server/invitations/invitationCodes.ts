@@ -41,7 +41,7 @@ export async function findInvitedMemberId(
 /** Revokes the codes of the slots whose `fieldName` is `id`. */
 export async function revokeInvitationCodes(
   { database }: RecordTransaction,
-  fieldName: 'id' | 'contactId',
+  fieldName: 'id' | 'contactId' | 'userId',
   id: string,
 ): Promise<void> {
   const memberIds = database

@@ -10,7 +10,7 @@ import { hashPassword, verifyPassword } from '../auth/passwords';
 import { HttpError } from '../http/HttpError';
 import type { RateLimit } from '../http/rateLimiter';
 import type { ServerContext } from '../ServerContext';
-import { sendRequestedMail } from './sendRequestedMail';
+import { requireMailer, sendRequestedMail } from './sendRequestedMail';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -26,15 +26,24 @@ export interface EmailCodePurpose {
   action: string;
 }
 
-/** Mails a new code to `account`. Once it is sent, it replaces the earlier code for `purpose`. */
+/** Counts a request for a code. Throws a 503 if mail is not configured, and a 429 past the limits. */
+export async function authorizeEmailCode(
+  context: ServerContext,
+  email: string,
+  purpose: EmailCodePurpose,
+): Promise<void> {
+  requireMailer(context);
+  for (const limit of SEND_LIMITS) {
+    await context.rateLimiter.countUse(limit, `${purpose.name} ${email}`);
+  }
+}
+
+/** Mails a new code to `account`, which replaces the earlier one for `purpose`. Call `authorizeEmailCode` first. */
 export async function sendEmailCode(
   context: ServerContext,
   account: Pick<AccountDetails, 'id' | 'email'>,
   purpose: EmailCodePurpose,
 ): Promise<void> {
-  for (const limit of SEND_LIMITS) {
-    await context.rateLimiter.countUse(limit, `${purpose.name} ${account.id}`);
-  }
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(
     EMAIL_CODE_LENGTH,
     '0',
@@ -46,6 +55,13 @@ export async function sendEmailCode(
     attemptCount: 0,
     expiresAt: new Date(expiresAt).toISOString(),
   };
+  await context.database
+    .insertInto('emailCodes')
+    .values({ userId: account.id, purpose: purpose.name, ...values })
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'purpose']).doUpdateSet(values),
+    )
+    .execute();
   await sendRequestedMail(context, {
     to: account.email,
     subject: 'Your Gigtill code',
@@ -55,22 +71,18 @@ export async function sendEmailCode(
       `It works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes. If you didn’t ask for it, ignore this email.`,
     ].join('\n\n'),
   });
-  await context.database
-    .insertInto('emailCodes')
-    .values({ userId: account.id, purpose: purpose.name, ...values })
-    .onConflict(conflict =>
-      conflict.columns(['userId', 'purpose']).doUpdateSet(values),
-    )
-    .execute();
 }
 
-/** Deletes the stored code if it equals `code`. Otherwise counts the attempt and throws a 400. */
+/**
+ * Deletes the stored code if it equals `code`, and returns `userId`. Otherwise counts the attempt
+ * and throws a 400. A null `userId` fails in the same way and time.
+ */
 export async function consumeEmailCode(
   { database, getNow }: ServerContext,
-  userId: string,
+  userId: string | null,
   purpose: EmailCodePurpose,
   code: string,
-): Promise<void> {
+): Promise<string> {
   // Counting before comparing keeps concurrent guesses within the limit.
   const row = await database
     .updateTable('emailCodes')
@@ -79,16 +91,17 @@ export async function consumeEmailCode(
     .where('purpose', '=', purpose.name)
     .where('attemptCount', '<', MAX_ATTEMPT_COUNT)
     .where('expiresAt', '>', new Date(getNow()).toISOString())
-    .returning('codeHash')
+    .returning(['userId', 'codeHash'])
     .executeTakeFirst();
-  if (row && (await verifyPassword(row.codeHash, code))) {
+  const isMatch = await verifyPassword(row?.codeHash, code);
+  if (row && isMatch) {
     const { numDeletedRows } = await database
       .deleteFrom('emailCodes')
       .where('userId', '=', userId)
       .where('codeHash', '=', row.codeHash)
       .executeTakeFirstOrThrow();
     if (numDeletedRows > 0) {
-      return;
+      return row.userId;
     }
   }
   throw new HttpError(

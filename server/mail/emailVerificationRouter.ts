@@ -5,6 +5,7 @@ import { getSession, requireSession } from '../auth/requireSession';
 import { parseInput } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
 import {
+  authorizeEmailCode,
   consumeEmailCode,
   sendEmailCode,
   type EmailCodePurpose,
@@ -25,6 +26,7 @@ export function createEmailVerificationRouter(context: ServerContext): Router {
       .select(['id', 'email'])
       .where('id', '=', getSession(response).userId)
       .executeTakeFirstOrThrow();
+    await authorizeEmailCode(context, account.email, VERIFICATION);
     await sendEmailCode(context, account, VERIFICATION);
     response.status(204).end();
   });

@@ -1,12 +1,8 @@
 import { HttpError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
-import type { Mail } from './Mailer';
+import type { Mail, Mailer } from './Mailer';
 
-/** Sends a mail that a user is waiting for. Throws a 503 if there is no mailer or it fails. */
-export async function sendRequestedMail(
-  { mailer, logger }: ServerContext,
-  mail: Mail,
-): Promise<void> {
+export function requireMailer({ mailer }: ServerContext): Mailer {
   if (!mailer) {
     throw new HttpError(
       503,
@@ -14,12 +10,21 @@ export async function sendRequestedMail(
       'Email is unavailable on this Gigtill server.',
     );
   }
+  return mailer;
+}
+
+/** Sends a mail that a user is waiting for. Throws a 503 if there is no mailer or it fails. */
+export async function sendRequestedMail(
+  context: ServerContext,
+  mail: Mail,
+): Promise<void> {
+  const mailer = requireMailer(context);
   try {
     await mailer.sendMail(mail);
   } catch (error) {
     // The message of an SMTP error quotes the recipient's address, so only its codes are logged.
     const { code, responseCode } = error as Record<string, unknown>;
-    logger.warn({ code, responseCode }, 'Mail delivery failed');
+    context.logger.warn({ code, responseCode }, 'Mail delivery failed');
     throw new HttpError(
       503,
       'mail_failed',

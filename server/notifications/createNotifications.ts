@@ -47,6 +47,7 @@ export async function createNotifications(
     transaction.records.putRecord('notification', {
       ...recipient,
       ...content,
+      senderId: actorId,
       updatedAt: now,
       read: false,
       createdAt: new Date(now).toISOString(),

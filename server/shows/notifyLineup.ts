@@ -178,13 +178,24 @@ async function notifyCurrentMembers(
 /** These members no longer see the show, so they are told about it as they last saw it. */
 async function notifyFormerMembers(
   transaction: RecordTransaction,
-  { show, members }: ShowSnapshot,
+  { show, members, payouts }: ShowSnapshot,
   after: ShowSnapshot | undefined,
 ): Promise<void> {
   for (const { id, userId } of members.filter(isActiveMember)) {
     const status =
       after?.members.find(member => member.id === id)?.status ?? 'removed';
-    if (status === 'removed' && show.status !== 'cancelled') {
+    // Deleting a played show matters only to a member who is still owed for it.
+    const isSettledDeletion =
+      !after &&
+      show.status === 'completed' &&
+      payouts.every(
+        payout => payout.payeeMemberId !== id || payout.status === 'paid',
+      );
+    if (
+      status === 'removed' &&
+      show.status !== 'cancelled' &&
+      !isSettledDeletion
+    ) {
       const event: LineupEvent = after
         ? {
             userId,

@@ -49,6 +49,7 @@ export class RecordTransaction {
   readonly now: number;
   readonly records = new RecordSet();
   readonly publications: UserSyncRecord[] = [];
+  readonly finalSteps: (() => Promise<unknown>)[] = [];
 
   /** The rows that were read. Null marks an id that has no row. */
   private readonly storedRows = new Map<string, RecordRow | null>();
@@ -165,6 +166,11 @@ export class RecordTransaction {
    */
   publishRecord(publication: UserSyncRecord): void {
     this.publications.push(publication);
+  }
+
+  /** Runs `step` after the edits are written and published, so it can delete rows that they refer to. */
+  runBeforeCommit(step: () => Promise<unknown>): void {
+    this.finalSteps.push(step);
   }
 
   async writeEdits(): Promise<void> {

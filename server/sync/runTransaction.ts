@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { settleShow } from '../../model/settlement/settleShow';
 import { isDeadlock, isUniqueViolation } from '../database/errorCodes';
+import type { Database } from '../database/tables';
 import { deliverNotifications } from '../notifications/deliverNotifications';
 import { getUserRoom } from '../realtime/rooms';
 import type { ServerContext } from '../ServerContext';
@@ -21,6 +22,16 @@ interface Commit<Result> {
   recipientIds: string[];
 }
 
+/** Waits for the other transactions of `userId`, and makes later ones wait until commit. */
+export async function lockUser(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(
+    database,
+  );
+}
+
 function commitWork<Result>(
   context: CommitContext,
   actorId: string | null,
@@ -28,9 +39,7 @@ function commitWork<Result>(
 ): Promise<Commit<Result>> {
   return context.database.transaction().execute(async database => {
     if (actorId !== null) {
-      await sql`SELECT pg_advisory_xact_lock(hashtextextended(${actorId}, 0))`.execute(
-        database,
-      );
+      await lockUser(database, actorId);
     }
     const transaction = new RecordTransaction(
       database,
@@ -47,6 +56,9 @@ function commitWork<Result>(
       database,
       listPublications(transaction),
     );
+    for (const runStep of transaction.finalSteps) {
+      await runStep();
+    }
     return { result, transaction, recipientIds };
   });
 }

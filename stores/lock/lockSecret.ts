@@ -42,3 +42,10 @@ export async function updateLockSecret(
   const secret = { ...(await readLockSecret(keychain, userId)), ...fields };
   await keychain.writeSecret(getSecretName(userId), JSON.stringify(secret));
 }
+
+export function deleteLockSecret(
+  keychain: Keychain,
+  userId: string,
+): Promise<void> {
+  return keychain.deleteSecret(getSecretName(userId));
+}

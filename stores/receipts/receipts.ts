@@ -18,6 +18,7 @@ export interface Receipts extends AccountResource {
   releaseDraftImages(receiptIds: readonly string[]): void;
   /** Resolves to base64, from the device or else from the server. */
   loadImage(receiptId: string): Promise<string>;
+  deleteUnsentImages(): Promise<void>;
 }
 
 function assertUploadable(base64: string): void {
@@ -66,6 +67,7 @@ export function startReceipts(
       (await unsent.readPhoto(receiptId)) ??
       (await cached.readPhoto(receiptId)) ??
       enqueueDownload(() => downloadImage(receiptId)),
+    deleteUnsentImages: () => unsent.deleteAllPhotos(),
     async close() {
       await uploadQueue.close();
       await enqueueDownload(async () => undefined);

@@ -32,6 +32,7 @@ CREATE TABLE processed_mutations (
   rejection_message text,
   PRIMARY KEY (user_id, id)
 );
+CREATE INDEX ON processed_mutations (user_id) WHERE rejection_message IS NOT NULL;
 
 -- The layout that @socket.io/postgres-adapter requires.
 CREATE TABLE socket_io_attachments (

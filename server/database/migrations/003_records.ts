@@ -152,7 +152,8 @@ CREATE TABLE money_entries (${RECORD_COLUMNS},
   amount_cents cents NOT NULL,
   date date NOT NULL,
   category text NOT NULL,
-  show_id record_id REFERENCES shows ON DELETE SET NULL,
+  -- No foreign key: an entry stays linked to a show whose owner deleted their account.
+  show_id record_id,
   venue_id record_id REFERENCES venues ON DELETE SET NULL,
   venue_name text,
   note text NOT NULL,
@@ -178,11 +179,13 @@ CREATE TABLE availabilities (${RECORD_COLUMNS},
 CREATE TABLE notifications (${RECORD_COLUMNS},
   kind text NOT NULL,
   ref_id record_id NOT NULL,
+  sender_id record_id,
   title text NOT NULL,
   body text NOT NULL,
   read boolean NOT NULL,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON notifications (owner_id, ref_id);
+CREATE INDEX ON notifications (sender_id) WHERE sender_id IS NOT NULL;
 CREATE INDEX ON notifications (created_at) WHERE read AND deleted_at IS NULL;
 `;

@@ -6,8 +6,8 @@ import {
   type InvitationDetails,
 } from '../../../model/invitations/invitation';
 import { getShowName } from '../../../model/shows/show';
+import { renderNoticePage, renderPage } from '../../pages/pageLayout';
 import type { ShowSlot } from '../lockSlot';
-import { renderPage } from './pageLayout';
 
 const ANSWER_FORM = html`<form method="post">
   <button name="answer" value="decline">Decline</button>
@@ -54,18 +54,6 @@ function renderInvitationPage(
     html`${introduction}
       <dl>${facts}</dl>
       ${isConfirmed ? WITHDRAWAL_FORM : ANSWER_FORM} ${renderAppLink(code)}`,
-  );
-}
-
-export function renderNoticePage(
-  title: string,
-  message: string,
-  footer?: SafeHtml,
-): string {
-  return renderPage(
-    title,
-    html`<p>${message}</p>
-      ${footer}`,
   );
 }
 

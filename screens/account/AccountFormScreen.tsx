@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { StatusMessage } from '../../components/feedback/StatusMessage';
+import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { HeaderPanel } from '../../components/layout/HeaderPanel';
+import { Screen } from '../../components/layout/Screen';
+import { SPACING } from '../../theme/metrics';
+
+const ErrorArea = styled.View`
+  padding: ${SPACING.small}px ${SPACING.medium}px 0px;
+`;
+
+interface Props {
+  title: string;
+  /** The server's refusal. It sits above `footer`, so it is in view wherever the form is scrolled. */
+  errorMessage: string | null;
+  /** An ActionBar. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a form that goes straight to the server. */
+export function AccountFormScreen({
+  title,
+  errorMessage,
+  footer,
+  children,
+}: Props): ReactElement {
+  return (
+    <Screen>
+      <HeaderPanel title={title} />
+      <ScrollContent>
+        <PaddedStack>{children}</PaddedStack>
+      </ScrollContent>
+      {errorMessage && (
+        <ErrorArea>
+          <StatusMessage tone="error" title={errorMessage} />
+        </ErrorArea>
+      )}
+      {footer}
+    </Screen>
+  );
+}
