@@ -8,33 +8,9 @@ const OPEN_MONEY_STEP: WalkthroughStep = {
 
 export const MONEY_WALKTHROUGHS: Walkthrough[] = [
   {
-    id: 'lineups',
-    title: 'Book and pay a player',
-    summary: 'Lineups and payouts',
-    steps: [
-      OPEN_SHOW_STEP,
-      { target: 'Manage lineup', instruction: 'Tap Manage next to Lineup.' },
-      { target: 'Add player', instruction: 'You need a bassist. Add one.' },
-      { target: /^Sam Rivera/, instruction: 'Pick Sam from your contacts.' },
-      { target: 'Agreed pay', instruction: 'Enter Sam’s pay.', text: '150' },
-      { target: 'Add', instruction: 'Add Sam to the lineup.' },
-      { target: /^Sam Rivera/, instruction: 'Tap a player to see more.' },
-      {
-        target: 'Confirm Sam Rivera',
-        instruction: 'Sam said yes on the phone, so tap Confirm.',
-      },
-      { target: 'Back', instruction: 'Go back to the show.' },
-      { target: 'Payouts', instruction: 'Time to pay. Open Payouts.' },
-      { target: 'Mark all paid', instruction: 'You paid in cash. Record it.' },
-      { target: 'Confirm', instruction: 'Confirm how and when you paid.' },
-    ],
-    conclusion:
-      'The $150 is now your expense, so you’re taxed only on what you keep.',
-  },
-  {
     id: 'money',
     title: 'Record money',
-    summary: 'Income, expenses and categories',
+    summary: 'Income and expenses',
     steps: [
       { target: 'Add Money', instruction: 'Good night for tips. Add them.' },
       { target: 'Amount', instruction: 'Enter the amount.', text: '85' },
@@ -65,7 +41,7 @@ export const MONEY_WALKTHROUGHS: Walkthrough[] = [
   {
     id: 'taxExport',
     title: 'Export for tax time',
-    summary: 'Estimates, and files for your accountant',
+    summary: 'Estimates and reports',
     steps: [
       OPEN_MONEY_STEP,
       { target: 'Tax', instruction: 'Open Tax, at the top left.' },

@@ -23,6 +23,22 @@ export const SHOW_WALKTHROUGHS: Walkthrough[] = [
     conclusion: 'Booked. The day after the show, its fee becomes income.',
   },
   {
+    id: 'smartAdd',
+    title: 'Use Smart Add',
+    summary: 'A show from one sentence',
+    steps: [
+      {
+        target: 'Smart Add',
+        instruction: 'Describe the gig in your own words.',
+        text: 'Fri 8pm at Corner Café $300',
+      },
+      { target: 'Preview show', instruction: 'Tap + to see what it says.' },
+      { target: 'Continue', instruction: 'It all looks right, so continue.' },
+      { target: 'Save', instruction: 'Save the show.' },
+    ],
+    conclusion: 'You can also paste a booker’s whole message.',
+  },
+  {
     id: 'setlists',
     title: 'Build a setlist',
     summary: 'Pick songs and order them',
@@ -44,7 +60,7 @@ export const SHOW_WALKTHROUGHS: Walkthrough[] = [
   {
     id: 'availability',
     title: 'Share your free dates',
-    summary: 'Let bandleaders know when to call',
+    summary: 'So leaders can call',
     steps: [
       { target: 'Calendar tab', instruction: 'Open the Calendar tab.' },
       { target: 'Next month', instruction: 'Go to next month.' },
