@@ -4,9 +4,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { formatBadgeCount } from '../components/feedback/CountBadge';
 import { Icon, type IconName } from '../components/Icon';
+import { Caption } from '../components/text';
 import { useUnreadMessageCount } from '../contexts/chats/useUnreadMessageCount';
 import { WalkthroughContext } from '../contexts/learn/WalkthroughContext';
 import { MoreScreen } from '../screens/home/MoreScreen';
@@ -25,12 +26,24 @@ const TAB_BAR_HEIGHT = 58;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+const TabLabel = styled(Caption)`
+  font-size: ${FONT_SIZES.tab}px;
+`;
+
 function buildTabOptions(
   label: keyof TabRoutes,
   icon: IconName,
 ): BottomTabNavigationOptions {
   return {
     tabBarAccessibilityLabel: `${label} tab`,
+    tabBarLabel: ({ focused }) => (
+      <TabLabel
+        allowFontScaling={false}
+        $color={focused ? 'accent' : 'textSecondary'}
+      >
+        {label}
+      </TabLabel>
+    ),
     tabBarIcon: ({ focused }) => (
       <Icon name={icon} color={focused ? 'accent' : 'textSecondary'} />
     ),
@@ -54,11 +67,7 @@ export function TabNavigator(): ReactElement {
     freezeOnBlur: true,
     tabBarButton: renderTabButton,
     tabBarLabelPosition: 'below-icon',
-    tabBarAllowFontScaling: false,
-    tabBarActiveTintColor: colors.accent,
-    tabBarInactiveTintColor: colors.textSecondary,
     tabBarBadgeStyle: { color: colors.textOnHighlight, fontWeight: '700' },
-    tabBarLabelStyle: { fontSize: FONT_SIZES.tab },
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,
       borderTopWidth: 0,
