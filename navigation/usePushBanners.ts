@@ -13,11 +13,14 @@ function getOpenChatId(state: NavigationState | undefined): string | undefined {
 /** Displays each push message as a local notification, except those of the chat on screen. */
 export function usePushBanners(): void {
   const navigation = useNavigation();
-  const { push, localNotifications } = useServices();
+  const { push, localNotifications, isForeground } = useServices();
   useEffect(
     () =>
       push.onMessage(({ id, kind, refId, title, body }) => {
-        if (refId === getOpenChatId(navigation.getState())) {
+        if (
+          isForeground.getValue() &&
+          refId === getOpenChatId(navigation.getState())
+        ) {
           return;
         }
         // If the banner fails, the Notifications screen still lists the item.
@@ -25,6 +28,6 @@ export function usePushBanners(): void {
           .displayNotification({ id, title, body, payload: { kind, refId } })
           .catch(() => undefined);
       }),
-    [push, localNotifications, navigation],
+    [push, localNotifications, isForeground, navigation],
   );
 }

@@ -13,7 +13,7 @@ export function createPhonePush(services: RealtimeServices): Push {
   return {
     register(token) {
       connection?.close();
-      connection = openRealtimeConnection(services, token);
+      connection = openRealtimeConnection(services, token, 'push');
       connection.socket.on('notification:new', (message: PushMessage) =>
         handlers.forEach(handler => handler(message)),
       );

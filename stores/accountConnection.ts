@@ -56,7 +56,7 @@ export async function openAccountConnection(
     onUnauthenticated,
   });
   const syncClient = new SyncClient(replica, api, services.clock);
-  const realtime = openRealtimeConnection(services, token);
+  const realtime = openRealtimeConnection(services, token, 'app');
 
   const scheduler = startSyncScheduler({
     isOnline: services.isOnline,

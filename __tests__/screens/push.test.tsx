@@ -1,6 +1,6 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { getChatId } from '../../model/chats/chat';
-import { getUserRoom } from '../../server/realtime/rooms';
+import { getPushRoom } from '../../server/realtime/rooms';
 import { createBookedShow } from '../support/bookedShow';
 import { createFillFixture, createOpenRequest } from '../support/fillRequests';
 import { renderSignedInApp } from '../support/renderApp';
@@ -10,17 +10,16 @@ import { waitUntil } from '../support/waitUntil';
 
 const server = setUpTestServer();
 
-function countSockets({ userId }) {
+function countPushSockets({ userId }) {
   return (
-    server.context.sockets.of('/').adapter.rooms.get(getUserRoom(userId))
+    server.context.sockets.of('/').adapter.rooms.get(getPushRoom(userId))
       ?.size ?? 0
   );
 }
 
-/** Waits for both the account's socket and that of Push. */
 async function renderConnectedApp(user) {
   const app = await renderSignedInApp(server, user);
-  await waitUntil(() => countSockets(user) === 2);
+  await waitUntil(() => countPushSockets(user) === 1);
   return app;
 }
 
@@ -40,6 +39,18 @@ test('a new notification is displayed as a banner', async () => {
         payload: { kind: 'fillRequest', refId: requestId },
       },
     ]),
+  );
+});
+
+test('a banner is displayed while the app is in the background', async () => {
+  const { signUpBassist, sendRequest } = await createFillFixture(server);
+  const { services } = await renderConnectedApp(await signUpBassist('Dana'));
+  act(() => services.isForeground.setValue(false));
+
+  await sendRequest();
+
+  await waitFor(() =>
+    expect(services.localNotifications.displayedNotifications).toHaveLength(1),
   );
 });
 
@@ -91,5 +102,5 @@ test('signing out closes the push connection', async () => {
   await app.pressControl(/^Sign out/);
   await app.answerDialog('Sign out');
 
-  await waitFor(() => expect(countSockets(dana)).toBe(0));
+  await waitFor(() => expect(countPushSockets(dana)).toBe(0));
 });

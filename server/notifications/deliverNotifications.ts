@@ -1,6 +1,6 @@
 import type { Notification } from '../../model/notifications/notification';
 import type { RecordSet } from '../../model/sync/RecordSet';
-import { getUserRoom } from '../realtime/rooms';
+import { getPushRoom, getUserRoom } from '../realtime/rooms';
 import type { ServerContext } from '../ServerContext';
 import { sendEmailAlerts } from './sendEmailAlerts';
 
@@ -22,7 +22,10 @@ export function deliverNotifications(
   const notifications = listNewNotifications(records);
   for (const notification of notifications) {
     context.sockets
-      .to(getUserRoom(notification.ownerId))
+      .to([
+        getUserRoom(notification.ownerId),
+        getPushRoom(notification.ownerId),
+      ])
       .emit('notification:new', notification);
   }
   context.backgroundTasks.addTask(sendEmailAlerts(context, notifications));

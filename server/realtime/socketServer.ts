@@ -7,7 +7,7 @@ import { CHAT_EVENT_HANDLERS } from '../chats/chatEvents';
 import { HttpError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
 import { handleSocketEvents } from './handleSocketEvents';
-import { getSessionRoom, getUserRoom } from './rooms';
+import { getPushRoom, getSessionRoom, getUserRoom } from './rooms';
 
 const MAX_PACKET_BYTE_COUNT = 64 * 1024;
 
@@ -39,7 +39,11 @@ export function acceptConnections(context: ServerContext): void {
 
   context.sockets.on('connection', socket => {
     const { userId, tokenHash }: Session = socket.data.session;
-    socket.join([getUserRoom(userId), getSessionRoom(tokenHash)]);
+    const isPushChannel = socket.handshake.auth.channel === 'push';
+    socket.join([
+      isPushChannel ? getPushRoom(userId) : getUserRoom(userId),
+      getSessionRoom(tokenHash),
+    ]);
     handleSocketEvents(context, socket, CHAT_EVENT_HANDLERS);
     // A sign-out during the handshake found no socket in the session's room to close.
     authenticateToken(context, socket.handshake.auth.token).catch(() =>

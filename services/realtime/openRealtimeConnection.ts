@@ -6,6 +6,12 @@ export type RealtimeServices = Pick<
   'serverUrl' | 'isOnline' | 'isForeground'
 >;
 
+/**
+ * The `app` socket closes in the background, so the server knows that the user is away. The `push`
+ * socket carries only notifications, and stays open for as long as the system lets the app run.
+ */
+type Channel = 'app' | 'push';
+
 export interface RealtimeConnection {
   socket: Socket;
   /** Connects again after the server refused or closed the socket, which Socket.IO does not retry. */
@@ -13,16 +19,13 @@ export interface RealtimeConnection {
   close(): void;
 }
 
-/**
- * Keeps a socket open while the app is online and in the foreground. It closes in the background,
- * so the server knows that the user cannot be reached live.
- */
 export function openRealtimeConnection(
   { serverUrl, isOnline, isForeground }: RealtimeServices,
   token: string,
+  channel: Channel,
 ): RealtimeConnection {
   const socket = io(serverUrl, {
-    auth: { token },
+    auth: { token, channel },
     transports: ['websocket'],
     autoConnect: false,
     forceNew: true,
@@ -30,7 +33,8 @@ export function openRealtimeConnection(
   let isClosed = false;
 
   const updateConnection = (): void => {
-    if (isClosed || !isOnline.getValue() || !isForeground.getValue()) {
+    const isNeeded = channel === 'push' || isForeground.getValue();
+    if (isClosed || !isOnline.getValue() || !isNeeded) {
       socket.disconnect();
     } else if (!socket.active) {
       socket.connect();
