@@ -81,5 +81,7 @@ export function interpretQuestion(
     musicianRole: isBandmate ? 'bandmate' : 'counterparty',
     isAfterExpenses: tokens.some(({ tag }) => tag === 'NET' || tag === 'MINUS'),
   };
-  return isAnswerable(question) ? question : { reason: 'unsupported' };
+  return isAnswerable(question, context.today)
+    ? question
+    : { reason: 'unsupported' };
 }

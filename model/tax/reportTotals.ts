@@ -10,7 +10,7 @@ import {
 } from './scheduleC';
 import type { TaxYearSummary } from './summarizeTaxYear';
 
-export interface ScheduleCTotal {
+interface ScheduleCTotal {
   line: ScheduleCLine;
   kind: EntryKind;
   recordedCents: number;
@@ -18,7 +18,7 @@ export interface ScheduleCTotal {
   reportedCents: number;
 }
 
-export interface PayeeTotal {
+interface PayeeTotal {
   /** Empty for the entries that name nobody. */
   name: string;
   paymentCount: number;

@@ -1,6 +1,9 @@
 /** A user's `sync_records` hold exactly what that user may see, so the assistant reads no other table. */
 import { sql } from 'kysely';
-import type { QuestionContext } from '../../model/assistant/assistantQuery';
+import type {
+  DateRange,
+  QuestionContext,
+} from '../../model/assistant/assistantQuery';
 import { normalizeText } from '../../model/common/textSearch';
 import { readSyncRecord } from '../../model/sync/readSyncRecord';
 import { RecordSet } from '../../model/sync/RecordSet';
@@ -33,18 +36,18 @@ function listDistinctNames(
   return [...namesByKey.values()];
 }
 
-/** Returns every venue and person that the records of `userId` name, including deleted and imported ones. */
+/** Returns every venue and every other person that the records of `types` name. */
 export async function readNames(
   database: Database,
   userId: string,
+  types: RecordType[],
 ): Promise<Omit<QuestionContext, 'today'>> {
   const { rows } = await sql<NameRow>`
     SELECT DISTINCT type, names.*
     FROM sync_records, json_to_record(data) AS names(
       name text, "venueName" text, "ownerName" text, "clientName" text, "payerName" text, "payeeName" text
     )
-    WHERE user_id = ${userId}
-      AND type IN ('user', 'venue', 'contact', 'musician', 'show', 'lineupMember', 'payout', 'moneyEntry')
+    WHERE user_id = ${userId} AND type = ANY(${['user', ...types]})
   `.execute(database);
   return {
     venueNames: listDistinctNames(
@@ -65,18 +68,23 @@ export async function readNames(
   };
 }
 
-/** Returns the tables as the app of `userId` has them. Those that are not in `types` are empty. */
+/** Returns the tables of `types` as the app of `userId` has them, without the entries outside `entryRange`. */
 export async function readTables(
   database: Database,
   userId: string,
   types: RecordType[],
+  entryRange: DateRange,
 ): Promise<RecordTables> {
+  const { from, to } = entryRange;
+  const isInEntryRange = sql<boolean>`
+    (type <> 'moneyEntry' OR daterange(${from}, ${to}, '[]') @> (data ->> 'date')::date)`;
   const rows = await database
     .selectFrom('syncRecords')
     .select(['type', 'id', 'data'])
     .where('userId', '=', userId)
     .where('type', 'in', types)
     .where('data', 'is not', null)
+    .$if(from !== null || to !== null, query => query.where(isInEntryRange))
     .execute();
   const records = new RecordSet();
   for (const row of rows) {

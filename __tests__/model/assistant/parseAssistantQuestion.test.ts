@@ -70,6 +70,8 @@ test.each([
   ['how much do i owe mike', 'unknownPerson', 'mike'],
   ['how many gigs with marc', 'unknownPerson', 'marc'],
   ['how many gigs with June', 'unknownPerson', 'June'],
+  ['how many gigs with may', 'unknownPerson', 'may'],
+  ['what do I owe Diana', 'unknownPerson', 'Diana'],
   ['does Zed owe me', 'unknownName', 'Zed'],
   ['income from weddings', 'unknownWords', 'weddings'],
   ['expenses over $2020', 'unknownWords', '$2020'],

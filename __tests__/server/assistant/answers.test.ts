@@ -180,6 +180,15 @@ test.each([
   });
 });
 
+test.each([
+  ['tax due in january', 'Tax estimate for Q4 · Sep – Dec 2026'],
+  ['tax for Q2 2026', 'Tax estimate for Q2 · Apr – May 2026'],
+  ['taxes year to date', 'Tax estimate for 2027'],
+  ['tax estimate', 'Tax estimate for 2026'],
+])('"%s" is answered as "%s"', async (question, expected) => {
+  expect((await askQuestion(question)).title).toBe(expected);
+});
+
 test('the average fee is rounded to the cent', async () => {
   expect((await askQuestion('average fee at Blue Room')).figure).toBe(
     '$4,750.01',

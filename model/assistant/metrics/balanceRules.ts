@@ -60,7 +60,7 @@ export const BALANCE_RULES: MetricRule[] = [
       /OWE|UNPAID/,
       /(NOT|SHOULD)[a-z ]*(PAY\b|GET_PAID)/, // which venues haven't paid
       /NOT[a-z ]*EARN/, // money I haven't received
-      /^(did|has|have) (VENUE|PERSON|WHO) [a-z ]*PAY/, // did Blue Room pay
+      /^(did|has|have) [a-z ]*(VENUE|PLACE|PERSON|WHO) [a-z ]*PAY/, // did Blue Room pay
       /^(did|have) i [a-z ]*GET_PAID/, // have I been paid
     ],
     acceptedTags: [...BALANCE_TAGS, 'PLACE', 'FEE', 'EARN'],

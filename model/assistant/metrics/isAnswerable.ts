@@ -1,8 +1,9 @@
+import type { IsoDate } from '../../common/isoDate';
 import type { Question } from '../assistantQuery';
 import { findTaxPeriod } from '../periods/findTaxPeriod';
 
 /** Returns whether the records hold what it takes to apply all filters of `question` together. */
-export function isAnswerable(question: Question): boolean {
+export function isAnswerable(question: Question, today: IsoDate): boolean {
   const {
     metric,
     category,
@@ -16,7 +17,8 @@ export function isAnswerable(question: Question): boolean {
     musicianName !== null && musicianRole === 'counterparty';
   if (metric === 'taxEstimate') {
     return (
-      (from === null && to === null) || findTaxPeriod(question) !== undefined
+      (from === null && to === null) ||
+      findTaxPeriod(question, today) !== undefined
     );
   }
   if (isAfterExpenses || metric === 'mileage') {

@@ -34,7 +34,7 @@ export const SHOW_RULES: MetricRule[] = [
       /^(what|anything|WHERE)( (do|did|have|am|was) i| i)?( have| got| doing)?( on| for| in)? PERIOD$/, // what have I got today
       /(have|got|there) (anything|something)/, // do I have anything tonight
       /^(what|how) (does |is )?(my )?PERIOD (look|shaping)/, // what does May look like
-      /^am i (at|on|with) /, // am I at Blue Room tonight
+      /^(WHEN )?am i (at|on|out|with) /, // am I at Blue Room tonight
     ],
     acceptedTags: [...CALENDAR_TAGS, 'WHEN', 'WHERE', 'PLACE'],
   },

@@ -4,6 +4,8 @@ import { joinText, joinTypedText, type Token } from '../words/tokens';
 
 const VENUE_POSITION = /\b(at( the)?|play(ed|ing)? the)$/;
 const PERSON_POSITION = /\b(with|i( still)? (owe|pay|paid)|to pay)$/;
+const ORDINARY_FIRST_NAME =
+  /^(april|may|june|august|jan|summer|autumn|will|bill|miles|max)$/;
 
 /** Returns whether an ordinary word is used as a name: "with June", "at The Studio". */
 function isUsedAsName(token: Token, before: readonly Token[]): boolean {
@@ -11,7 +13,7 @@ function isUsedAsName(token: Token, before: readonly Token[]): boolean {
     token.tag === 'VENUE' || token.tag === 'PERSON' || token.tag === 'TAX';
   return (
     !isAccountedFor &&
-    isCapitalized(token) &&
+    (isCapitalized(token) || ORDINARY_FIRST_NAME.test(token.text)) &&
     /\b(at( the)?|with|owe)$/.test(joinTypedText(before))
   );
 }

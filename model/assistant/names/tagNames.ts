@@ -1,4 +1,4 @@
-import { listDistinct } from '../../common/collections';
+import { groupItems, listDistinct } from '../../common/collections';
 import type { QuestionContext } from '../assistantQuery';
 import { MONTH_PATTERN } from '../periods/periodWords';
 import { isTypoOf, isVocabularyWord } from '../words/spelling';
@@ -46,7 +46,7 @@ function isSameWord(typed: string, intended: string): boolean {
 
 /** Returns whether ordinary words, such as "April" or "the studio", stand where only a name can. */
 function isInNamePosition(
-  { tag, key }: Name,
+  { tag, words }: Name,
   before: Token[],
   after: Token[],
 ): boolean {
@@ -59,7 +59,7 @@ function isInNamePosition(
   if (tag === 'VENUE') {
     return isSubject || / (at|@|play|played|playing)( the)?$/.test(textBefore);
   }
-  const isMonth = MONTH_PATTERN.test(key);
+  const isMonth = MONTH_PATTERN.test(words[0]);
   return (
     isSubject ||
     / (with|w|owe|pay|paid|owed (to|by)|waiting (on|for)( \w+ from)?)$/.test(
@@ -155,7 +155,21 @@ export function tagNames(
     ...buildNames('VENUE', venueNames),
     ...buildNames('PERSON', musicianNames),
   ];
-  return tagSpans(tokens, MAX_NAME_WORD_COUNT, (span, before, after) =>
-    recognizeName(names, span, before, after),
+  // A span can match only a name that has a word with its initial, and is about as long or longer.
+  const namesByInitial = groupItems(
+    names.flatMap(name =>
+      listDistinct(name.words.map(word => word[0])).map(initial => ({
+        ...name,
+        initial,
+      })),
+    ),
+    name => name.initial,
   );
+  return tagSpans(tokens, MAX_NAME_WORD_COUNT, (span, before, after) => {
+    const key = listNameWords(span).join('');
+    const candidates = namesByInitial
+      .get(key[0])
+      ?.filter(name => name.key.length >= key.length - 1);
+    return candidates && recognizeName(candidates, span, before, after);
+  });
 }

@@ -1,4 +1,4 @@
-import { getIsoYear } from '../../common/isoDate';
+import { getIsoYear, type IsoDate } from '../../common/isoDate';
 import {
   listCalendarQuarters,
   listPaymentPeriods,
@@ -16,14 +16,14 @@ interface TaxPeriod {
  * Returns the year or quarter that a range names, or undefined, because no other range has an estimate.
  * A payment's due date, or the month of that date, names its quarter: "taxes due in January".
  */
-export function findTaxPeriod({ from, to }: DateRange): TaxPeriod | undefined {
+export function findTaxPeriod(
+  { from, to }: DateRange,
+  today: IsoDate,
+): TaxPeriod | undefined {
   if (from === null) {
     return undefined;
   }
   const year = getIsoYear(from);
-  if (from === `${year}-01-01` && to === `${year}-12-31`) {
-    return { year, quarterNumber: null };
-  }
   const quarter =
     [...listCalendarQuarters(year), ...listPaymentPeriods(year)].find(
       ({ startDate, endDate }) => startDate === from && endDate === to,
@@ -36,10 +36,14 @@ export function findTaxPeriod({ from, to }: DateRange): TaxPeriod | undefined {
           getEnclosingPeriod(dueDate, 'month'),
         ].some(period => period.from === from && period.to === to),
       );
-  return (
-    quarter && {
+  if (quarter) {
+    return {
       year: getIsoYear(quarter.startDate),
       quarterNumber: quarter.number,
-    }
-  );
+    };
+  }
+  const isYear =
+    from === `${year}-01-01` &&
+    (to === `${year}-12-31` || (to === today && getIsoYear(today) === year));
+  return isYear ? { year, quarterNumber: null } : undefined;
 }

@@ -99,7 +99,10 @@ function readOpenRange(
   if (!period) {
     return undefined;
   }
-  const from = context.tense === 'future' ? context.today : null;
+  const from =
+    context.tense === 'future' && period.from > context.today
+      ? context.today
+      : null;
   switch (preposition) {
     case 'since':
       return { from: period.from, to: context.today };

@@ -47,7 +47,7 @@ export const CATEGORY_PHRASES: Record<
     parts: 'batteries, tape, gaff tape, sheet music, postage, printing',
   },
   food: {
-    synonyms: 'food, meal, meals, eating, eat, eats, grub',
+    synonyms: 'food, meal, meals, eating, eat, eats, grub, feeding myself',
     parts: `eating out, dining, restaurants, takeout, dinner, dinners, lunch, lunches, breakfast, coffee, snacks, drink,
       drinks, road food, food on the road, meals on the road, eating on the road`,
   },

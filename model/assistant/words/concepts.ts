@@ -1,6 +1,7 @@
 /** The comma-separated phrases that express each concept. The longest phrase that matches wins. */
 export const CONCEPT_PHRASES = {
-  HOW_MUCH: 'how much, amount, sum, add up, how many dollars, how big',
+  HOW_MUCH: `how much, amount, sum, add up, how many dollars, how big, how bad, how high, how large, how good,
+    how well`,
   COUNT:
     'how many, number of, no of, count, how often, how busy, how booked, how frequently',
   TOTAL: 'total, totals, totaled, totalled, tally, figure, figures, numbers',
@@ -11,7 +12,7 @@ export const CONCEPT_PHRASES = {
     leaders, bandleaders, who all, bandleader, leader`,
 
   MONEY: `money, cash, $, dollars, dollar, bucks, dough, bread, coin, moolah, loot, scratch, funds, financially,
-    money wise, moneywise`,
+    money wise, moneywise, green, cheddar, dosh, scrilla, coins`,
   EARN: `earn, earns, earned, earning, earnings, earner, income, revenue, revenues, gross, grossed, grossing,
     make, makes, made, making, maker, moneymaker, bring in, brings in, brought in, bringing in, bring, brings,
     brought, come in, came in, coming in, came from, come from, comes from, pull in, pulled in, pulling in,
@@ -61,7 +62,8 @@ export const CONCEPT_PHRASES = {
   UNPAID: `unpaid, outstanding, overdue, past due, pending, waiting, awaiting, receivable, receivables,
     accounts receivable, uncollected, unsettled, to collect, chase, chase down, chasing, coming to me, stiffed,
     behind on, late, expecting, on the way, on its way, tab, tabs, ious, iou, arrears, open invoices, hound,
-    stiffing, delinquent, money coming`,
+    stiffing, delinquent, money coming, missing any payments, missing payments, missing money,
+    missing any money, shorted`,
   INVOICE:
     'invoice, invoices, balance, balances, checks, a check, my check, billed, invoiced',
   FEE: 'fee, fees',
@@ -72,7 +74,8 @@ export const CONCEPT_PHRASES = {
     gig dates, show dates, showtime, show time, set time, set times, appearance, commitments`,
   PLAY: `play, plays, played, playing, perform, performed, performing, gigged, gigging, work, worked, working,
     on stage, onstage, hit the stage, share the stage, shared the stage, shared a stage, live, shared a bill,
-    share a bill, share a stage, sit in, sat in, jam, jammed, appear, appeared`,
+    share a bill, share a stage, sit in, sat in, jam, jammed, appear, appeared, have to play, supposed to play,
+    supposed to be playing`,
   SCHEDULE: `schedule, scheduled, calendar, agenda, diary, booked, book, lined up, on the books, going on,
     happening, planned, plans, on deck, on tap, on the docket, busy, free, what on, what is on, penciled in,
     pencilled in, on the cards, on my plate, in store, slated, hired, confirmed, need to be, have to be,

@@ -25,6 +25,7 @@ export function isTypoOf(typed: string, intended: string): boolean {
   if (
     typed === intended ||
     typed[0] !== intended[0] ||
+    Math.abs(typed.length - intended.length) > 1 ||
     typed.replace(/\D/g, '') !== intended.replace(/\D/g, '')
   ) {
     return false;

@@ -37,7 +37,7 @@ export function answerTaxEstimate({
   today,
 }: AnswerInput): Answer {
   const records = selectTaxRecords(tables, userId);
-  const taxPeriod = findTaxPeriod(question);
+  const taxPeriod = findTaxPeriod(question, today);
   const year = taxPeriod?.year ?? getDefaultTaxYear(records, today);
   const summary = summarizeTaxYear(year, records);
   const notices = [...listTaxNotices(summary), TAX_DISCLAIMER];
