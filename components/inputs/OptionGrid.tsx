@@ -4,6 +4,9 @@ import { SPACING } from '../../theme/metrics';
 import { ButtonLabel, ButtonOutline } from './Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
+/** The gap as a share of the narrowest grid, which is 288 wide. */
+const GAP_PERCENT = 2.8;
+
 const Grid = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
@@ -14,7 +17,7 @@ const Grid = styled.View`
 const Cell = styled(ButtonOutline)<{ $minWidthPercent: number }>`
   min-width: ${({ $minWidthPercent }) => $minWidthPercent}%;
   max-width: 100%;
-  padding: ${SPACING.tiny}px;
+  padding: ${SPACING.tiny}px 1px;
 `;
 
 export interface Option<Value> {
@@ -49,7 +52,8 @@ function OptionCells<Value>({
   selectedValues,
   onPress,
 }: CellsProps<Value>): ReactElement {
-  const minWidthPercent = 100 / Math.min(columnCount, options.length) - 3;
+  const cellCount = Math.min(columnCount, options.length);
+  const minWidthPercent = (100 - GAP_PERCENT * (cellCount - 1)) / cellCount;
   return (
     <Grid role={role === 'radio' ? 'radiogroup' : undefined}>
       {options.map(({ value, label }) => {

@@ -10,6 +10,8 @@ import { ScrollViewGetterContext } from '../learn/useScrollIntoView';
 
 const FillingScrollView = styled.ScrollView`
   flex: 1;
+  border-bottom-width: 1px;
+  border-bottom-color: ${({ theme }) => theme.colors.surface};
 `;
 
 /** The scrolling body of a screen. Its rows span the full width. */

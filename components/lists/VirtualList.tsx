@@ -1,7 +1,13 @@
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import styled from 'styled-components/native';
 import { SectionHeader } from '../layout/SectionHeader';
 import { ScrollViewGetterContext } from '../learn/useScrollIntoView';
+
+const Divider = styled.View`
+  height: 1px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
 
 interface Props<Item> {
   items: readonly Item[];
@@ -66,6 +72,7 @@ export function VirtualList<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         windowSize={5}
       />
+      <Divider />
     </ScrollViewGetterContext>
   );
 }

@@ -5,7 +5,7 @@ import { useServices } from '../../contexts/AppContext';
 import { formatIsoDate } from '../../formatters/dates';
 import { formatCentsCompact } from '../../formatters/money';
 import { formatSetTimes, SHOW_STATUS_LABELS } from '../../formatters/shows';
-import { formatCount, joinDetails } from '../../formatters/text';
+import { formatCount } from '../../formatters/text';
 import type { LineupMember } from '../../model/lineup/lineupMember';
 import { getShowName, type Show } from '../../model/shows/show';
 import { getUserPayCents } from '../../model/shows/userShows';
@@ -50,15 +50,17 @@ export const ShowRow = memo(function ShowRowContent({
     members.listByShow(show.id),
     userId,
   );
+  const times = `${formatIsoDate(show.date, 'EEE')} ${formatSetTimes(show, clock.getTimeZone())}`;
 
   return (
     <ListRow
       leading={<ShowDate date={show.date} />}
       title={getShowName(show)}
-      subtitle={joinDetails(
-        `${formatIsoDate(show.date, 'EEE')} ${formatSetTimes(show, clock.getTimeZone())}`,
-        !isOwner && show.ownerName && `${show.ownerName}’s show`,
-      )}
+      subtitle={
+        isOwner || !show.ownerName
+          ? times
+          : `${times}\n${show.ownerName}’s show`
+      }
       warning={openState ?? undefined}
       accessibilityHint={formatIsoDate(show.date, 'MMMM d')}
       value={

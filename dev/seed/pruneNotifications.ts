@@ -1,10 +1,17 @@
 import { addDaysToIsoDate } from '../../model/common/isoDate';
+import type { NotificationKind } from '../../model/notifications/notification';
 import { buildDelete } from '../../model/sync/change';
 import { listBandShows } from './seedBandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
 
-/** Seeding replays two years at once. This keeps only the show notifications that are still news. */
+/** Answers to requests that the seed places in the past. */
+const STALE_KINDS: NotificationKind[] = [
+  'connectionAccepted',
+  'bandInvitation',
+];
+
+/** Seeding replays two years at once. This keeps only the notifications that are still news. */
 export async function pruneNotifications({
   server,
   today,
@@ -17,14 +24,16 @@ export async function pruneNotifications({
   for (const [role, userId] of Object.entries(userIds)) {
     const notifications = await server.database
       .selectFrom('notifications')
-      .select(['id', 'refId'])
+      .select(['id', 'kind', 'refId'])
       .where('ownerId', '=', userId)
       .execute();
     await pushChanges(
       role as SeedRole,
       notifications
-        .filter(({ refId }) =>
-          staleShowIds.some(showId => refId.includes(showId)),
+        .filter(
+          ({ kind, refId }) =>
+            STALE_KINDS.includes(kind) ||
+            staleShowIds.some(showId => refId.includes(showId)),
         )
         .map(({ id }) => buildDelete('notification', id)),
     );

@@ -45,7 +45,7 @@ export const SHOW_WALKTHROUGHS: Walkthrough[] = [
     steps: [
       OPEN_SHOW_STEP,
       { target: 'Edit setlist', instruction: 'Tap Edit next to Setlist.' },
-      { target: 'Add Songs', instruction: 'Add songs from your library.' },
+      { target: 'Add songs', instruction: 'Add songs from your library.' },
       { target: /^Midnight Special/, instruction: 'Pick Midnight Special.' },
       { target: /^Wayfaring Stranger/, instruction: 'And Wayfaring Stranger.' },
       { target: 'Save 2 songs', instruction: 'Save your picks.' },

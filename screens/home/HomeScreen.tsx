@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
 import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
@@ -14,8 +15,11 @@ import { SmartAddField } from '../smartAdd/SmartAddField';
 import { SubscriptionNotice } from '../subscription/SubscriptionNotice';
 import { NextShows } from './NextShows';
 
+const MIN_WIDTH_FOR_ICONS = 360;
+
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
+  const hasRoomForIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <Screen>
       <HeaderPanel
@@ -35,13 +39,13 @@ export function HomeScreen(): ReactElement {
       <ActionBar>
         <Button
           label="Add Show"
-          icon="calendar-plus"
+          icon={hasRoomForIcons ? 'calendar-plus' : undefined}
           variant="primary"
           onPress={() => navigation.navigate('ShowEdit', {})}
         />
         <Button
           label="Add Money"
-          icon="cash-plus"
+          icon={hasRoomForIcons ? 'cash-plus' : undefined}
           onPress={() => navigation.navigate('EntryEdit', {})}
         />
       </ActionBar>

@@ -77,7 +77,7 @@ export function ItineraryEditor({ show }: { show: Show }): ReactElement {
       />
       <ActionBar>
         <Button
-          label="Add Item"
+          label="Add item"
           icon="plus"
           variant="primary"
           onPress={() => openEditor()}

@@ -72,8 +72,8 @@ export function SmartAddScreen({
       )}
       {hasText && !parsed.error && (
         <>
-          <ShowPreview smartAdd={smartAdd} isSubmitted={isSubmitted} />
           <UnparsedParts parts={parsed.unparsedParts} />
+          <ShowPreview smartAdd={smartAdd} isSubmitted={isSubmitted} />
         </>
       )}
     </EditorScreen>

@@ -45,12 +45,12 @@ export function SetlistEditor({ show, entries }: Props): ReactElement {
       />
       <ActionBar>
         <Button
-          label="Copy From…"
+          label="Copy from…"
           accessibilityLabel="Copy from another show"
           onPress={() => setIsCopyOpen(true)}
         />
         <Button
-          label="Add Songs"
+          label="Add songs"
           variant="primary"
           onPress={() =>
             navigation.navigate('SetlistSongs', { showId: show.id })

@@ -38,7 +38,7 @@ test('load-in at 22:00, downbeat at 23:30 and load-out at 02:00 keep that order'
   const app = await openShow(priya);
   await app.pressControl('Edit itinerary');
   await app.pressControl('Add Downbeat at 11:30 PM');
-  await app.pressControl('Add Item');
+  await app.pressControl('Add item');
   await app.typeText('What happens', 'Load-in');
   await app.pickDateOrTime('Time', '22:00');
   await app.pressControl('Save');

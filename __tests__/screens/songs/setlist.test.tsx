@@ -44,7 +44,7 @@ async function pullTitles() {
 
 test('a song can be created in the setlist when the library is empty', async () => {
   const app = await openSetlist();
-  await app.pressControl('Add Songs');
+  await app.pressControl('Add songs');
   await app.typeText('Search songs', ' Deep River ');
   await app.pressControl('Add “Deep River”');
 
@@ -56,7 +56,7 @@ test('a song can be created in the setlist when the library is empty', async () 
 test('songs are added in the order in which they were chosen', async () => {
   await priya.saveChanges(buildNewSong('Avalon'), buildNewSong('Indiana'));
   const app = await openSetlist();
-  await app.pressControl('Add Songs');
+  await app.pressControl('Add songs');
   await app.pressControl('Indiana');
   await app.pressControl('Avalon');
 
@@ -148,5 +148,5 @@ test('a member reads the setlist without edit controls', async () => {
   await app.pressControl(/^3 songs, /);
 
   expect(await app.findByText('Shenandoah')).toBeVisible();
-  expect(app.queryAllByLabelText(/^Move |^Add Songs/)).toEqual([]);
+  expect(app.queryAllByLabelText(/^Move |^Add songs/)).toEqual([]);
 });
