@@ -2,7 +2,7 @@ import { removeUserFromChats } from '../../chats/removeUserFromChats';
 import type { Database } from '../../database/tables';
 import { removeUserFromFillRequests } from '../../fill/removeUserFromFillRequests';
 import { removeUserFromGearBoard } from '../../gear/removeUserFromGearBoard';
-import { getUserRoom } from '../../realtime/rooms';
+import { getPushRoom, getUserRoom } from '../../realtime/rooms';
 import type { ServerContext } from '../../ServerContext';
 import { lockUser, runTransaction } from '../../sync/runTransaction';
 import { deleteSharedShows, detachSlots } from './lineups';
@@ -49,5 +49,7 @@ export async function deleteAccount(
     await eraseNotifications(transaction, userId);
     transaction.runBeforeCommit(() => deleteOwnRows(database, userId));
   });
-  context.sockets.in(getUserRoom(userId)).disconnectSockets(true);
+  context.sockets
+    .in([getUserRoom(userId), getPushRoom(userId)])
+    .disconnectSockets(true);
 }
