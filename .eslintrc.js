@@ -74,6 +74,13 @@ module.exports = {
       'error',
       { basePath: __dirname, zones: importZones },
     ],
+    'import/order': [
+      'error',
+      {
+        groups: [['builtin', 'external'], 'parent', 'sibling'],
+        alphabetize: { order: 'asc', caseInsensitive: true },
+      },
+    ],
     'no-console': 'error',
     'no-restricted-imports': ['error', ...DEVICE_LIBRARIES],
     'react-native/no-inline-styles': 'error',

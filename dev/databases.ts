@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
-export const DEFAULT_DATABASE_URL =
+const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@127.0.0.1:5432/gigtill_dev';
 
 const UNKNOWN_DATABASE_SQL_STATE = '3D000';

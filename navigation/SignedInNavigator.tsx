@@ -5,36 +5,27 @@ import {
   useRecordState,
 } from '../contexts/AccountContext';
 import { FirstDownloadScreen } from '../screens/account/FirstDownloadScreen';
-import { ProfileScreen } from '../screens/account/profile/ProfileScreen';
 import { ProfileSetupScreen } from '../screens/account/profile/ProfileSetupScreen';
-import { RejectedChangesScreen } from '../screens/home/RejectedChangesScreen';
-import { SettingsScreen } from '../screens/account/SettingsScreen';
-import { ContactEditScreen } from '../screens/directory/ContactEditScreen';
-import { DirectoryScreen } from '../screens/directory/DirectoryScreen';
-import { VenueEditScreen } from '../screens/directory/VenueEditScreen';
-import { EntryEditScreen } from '../screens/money/edit/EntryEditScreen';
-import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
-import { ShowDetailScreen } from '../screens/shows/detail/ShowDetailScreen';
-import { ShowEditScreen } from '../screens/shows/edit/ShowEditScreen';
-import { ShowsScreen } from '../screens/shows/ShowsScreen';
-import { Stack, STACK_OPTIONS } from './Stack';
-import { TabNavigator } from './TabNavigator';
-import { NETWORK_SCREENS } from './groups/networkScreens';
-import { INVITATION_SCREENS } from './groups/invitationScreens';
-import { LINEUP_SCREENS } from './groups/lineupScreens';
-import { PAYOUT_SCREENS } from './groups/payoutScreens';
+import { SubscriptionScreen } from '../screens/subscription/SubscriptionScreen';
+import { ACCOUNT_SCREENS } from './groups/accountScreens';
 import { CALENDAR_SCREENS } from './groups/calendarScreens';
-import { SONG_SCREENS } from './groups/songScreens';
-import { INVOICE_SCREENS } from './groups/invoiceScreens';
-import { TAX_SCREENS } from './groups/taxScreens';
-import { IMPORT_SCREENS } from './groups/importScreens';
 import { CHAT_SCREENS } from './groups/chatScreens';
+import { DIRECTORY_SCREENS } from './groups/directoryScreens';
 import { FILL_SCREENS } from './groups/fillScreens';
 import { GEAR_SCREENS } from './groups/gearScreens';
-import { SMART_ADD_SCREENS } from './groups/smartAddScreens';
+import { HOME_SCREENS } from './groups/homeScreens';
+import { INVITATION_SCREENS } from './groups/invitationScreens';
+import { INVOICE_SCREENS } from './groups/invoiceScreens';
 import { renderLearnScreens } from './groups/learnScreens';
-import { SUBSCRIPTION_SCREENS } from './groups/subscriptionScreens';
-import { ACCOUNT_SCREENS } from './groups/accountScreens';
+import { LINEUP_SCREENS } from './groups/lineupScreens';
+import { MONEY_SCREENS } from './groups/moneyScreens';
+import { NETWORK_SCREENS } from './groups/networkScreens';
+import { PAYOUT_SCREENS } from './groups/payoutScreens';
+import { SHOW_SCREENS } from './groups/showScreens';
+import { SONG_SCREENS } from './groups/songScreens';
+import { TAX_SCREENS } from './groups/taxScreens';
+import { Stack, STACK_OPTIONS } from './Stack';
+import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactElement {
   const user = useRecord('user', useAccount().userId);
@@ -46,7 +37,7 @@ export function SignedInNavigator(): ReactElement {
         {hasDownloaded ? (
           <>
             <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-            {SUBSCRIPTION_SCREENS}
+            <Stack.Screen name="Subscription" component={SubscriptionScreen} />
           </>
         ) : (
           <Stack.Screen name="FirstDownload" component={FirstDownloadScreen} />
@@ -57,33 +48,23 @@ export function SignedInNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
-      <Stack.Screen name="Notifications" component={NotificationsScreen} />
-      <Stack.Screen name="Shows" component={ShowsScreen} />
-      <Stack.Screen name="ShowDetail" component={ShowDetailScreen} />
-      <Stack.Screen name="ShowEdit" component={ShowEditScreen} />
-      <Stack.Screen name="Directory" component={DirectoryScreen} />
-      <Stack.Screen name="VenueEdit" component={VenueEditScreen} />
-      <Stack.Screen name="ContactEdit" component={ContactEditScreen} />
-      <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
-      {NETWORK_SCREENS}
-      {INVITATION_SCREENS}
-      {LINEUP_SCREENS}
-      {PAYOUT_SCREENS}
+      {ACCOUNT_SCREENS}
       {CALENDAR_SCREENS}
-      {SONG_SCREENS}
-      {INVOICE_SCREENS}
-      {TAX_SCREENS}
-      {IMPORT_SCREENS}
       {CHAT_SCREENS}
+      {DIRECTORY_SCREENS}
       {FILL_SCREENS}
       {GEAR_SCREENS}
-      {SMART_ADD_SCREENS}
+      {HOME_SCREENS}
+      {INVITATION_SCREENS}
+      {INVOICE_SCREENS}
+      {LINEUP_SCREENS}
+      {MONEY_SCREENS}
+      {NETWORK_SCREENS}
+      {PAYOUT_SCREENS}
+      {SHOW_SCREENS}
+      {SONG_SCREENS}
+      {TAX_SCREENS}
       {renderLearnScreens(SignedInNavigator)}
-      {SUBSCRIPTION_SCREENS}
-      {ACCOUNT_SCREENS}
     </Stack.Navigator>
   );
 }

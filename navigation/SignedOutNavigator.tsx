@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { PasswordResetScreen } from '../screens/account/PasswordResetScreen';
-import { SignInScreen } from '../screens/account/SignInScreen';
-import { WelcomeScreen } from '../screens/account/WelcomeScreen';
+import { PasswordResetScreen } from '../screens/account/signIn/PasswordResetScreen';
+import { SignInScreen } from '../screens/account/signIn/SignInScreen';
+import { WelcomeScreen } from '../screens/account/signIn/WelcomeScreen';
 import { Stack, STACK_OPTIONS } from './Stack';
 
 export function SignedOutNavigator(): ReactElement {

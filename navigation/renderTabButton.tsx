@@ -1,6 +1,6 @@
 import type { BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Touchable } from '../components/inputs/Touchable';
+import { Touchable } from '../components/buttons/Touchable';
 
 /** Renders a tab as a Touchable, so that it has our press feedback and a walkthrough can target it. */
 export function renderTabButton(props: BottomTabBarButtonProps): ReactElement {

@@ -1,24 +1,22 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { MoneyEntryFields } from '../model/money/moneyEntry';
-import type { ShowFields } from '../model/shows/show';
-import type { ShowPlan } from '../model/shows/showPlan';
-import type { NetworkRoutes } from './groups/networkScreens';
-import type { InvitationRoutes } from './groups/invitationScreens';
-import type { LineupRoutes } from './groups/lineupScreens';
-import type { PayoutRoutes } from './groups/payoutScreens';
+import type { AccountRoutes } from './groups/accountScreens';
 import type { CalendarRoutes } from './groups/calendarScreens';
-import type { SongRoutes } from './groups/songScreens';
-import type { InvoiceRoutes } from './groups/invoiceScreens';
-import type { TaxRoutes } from './groups/taxScreens';
-import type { ImportRoutes } from './groups/importScreens';
 import type { ChatRoutes } from './groups/chatScreens';
+import type { DirectoryRoutes } from './groups/directoryScreens';
 import type { FillRoutes } from './groups/fillScreens';
 import type { GearRoutes } from './groups/gearScreens';
-import type { SmartAddRoutes } from './groups/smartAddScreens';
+import type { HomeRoutes } from './groups/homeScreens';
+import type { InvitationRoutes } from './groups/invitationScreens';
+import type { InvoiceRoutes } from './groups/invoiceScreens';
 import type { LearnRoutes } from './groups/learnScreens';
-import type { SubscriptionRoutes } from './groups/subscriptionScreens';
-import type { AccountRoutes } from './groups/accountScreens';
+import type { LineupRoutes } from './groups/lineupScreens';
+import type { MoneyRoutes } from './groups/moneyScreens';
+import type { NetworkRoutes } from './groups/networkScreens';
+import type { PayoutRoutes } from './groups/payoutScreens';
+import type { ShowRoutes } from './groups/showScreens';
+import type { SongRoutes } from './groups/songScreens';
+import type { TaxRoutes } from './groups/taxScreens';
 
 export type TabRoutes = {
   Home: undefined;
@@ -28,49 +26,34 @@ export type TabRoutes = {
   More: undefined;
 };
 
+type RootRoutes = {
+  Welcome: undefined;
+  SignIn: { mode: 'signIn' | 'signUp' };
+  PasswordReset: { email: string };
+  FirstDownload: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
 /** Every stack screen and its parameters. An editor without a record id creates a record. */
-export type StackRoutes = AccountRoutes &
-  SubscriptionRoutes &
-  LearnRoutes &
-  SmartAddRoutes &
-  GearRoutes &
-  FillRoutes &
-  ChatRoutes &
-  ImportRoutes &
-  TaxRoutes &
-  InvoiceRoutes &
-  SongRoutes &
+export type StackRoutes = RootRoutes &
+  AccountRoutes &
   CalendarRoutes &
-  PayoutRoutes &
-  LineupRoutes &
+  ChatRoutes &
+  DirectoryRoutes &
+  FillRoutes &
+  GearRoutes &
+  HomeRoutes &
   InvitationRoutes &
-  NetworkRoutes & {
-    Welcome: undefined;
-    SignIn: { mode: 'signIn' | 'signUp' };
-    PasswordReset: { email: string };
-    FirstDownload: undefined;
-    ProfileSetup: undefined;
-    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-
-    Settings: undefined;
-    Profile: undefined;
-    RejectedChanges: undefined;
-    Notifications: undefined;
-
-    Shows: undefined;
-    ShowDetail: { showId: string };
-    ShowEdit: {
-      showId?: string;
-      initialFields?: Partial<ShowFields>;
-      plan?: ShowPlan;
-    };
-
-    Directory: undefined;
-    VenueEdit: { venueId?: string };
-    ContactEdit: { contactId?: string };
-
-    EntryEdit: { entryId?: string; initialFields?: Partial<MoneyEntryFields> };
-  };
+  InvoiceRoutes &
+  LearnRoutes &
+  LineupRoutes &
+  MoneyRoutes &
+  NetworkRoutes &
+  PayoutRoutes &
+  ShowRoutes &
+  SongRoutes &
+  TaxRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;

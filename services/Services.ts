@@ -1,25 +1,25 @@
 import type { AxiosInstance } from 'axios';
 import type { ScheduleFormatter } from '../model/calendar/ScheduleFormatter';
+import type { AddressBook } from './device/AddressBook';
+import type { Billing } from './device/Billing';
+import type { Biometrics } from './device/Biometrics';
+import type { Calendars } from './device/Calendars';
+import type { Clipboard } from './device/Clipboard';
 import type { Clock } from './device/Clock';
 import type { Dialogs } from './device/Dialogs';
+import type { FilePicker } from './device/FilePicker';
+import type { IncomingLinks } from './device/IncomingLinks';
 import type { Keychain } from './device/Keychain';
 import type { KeyValueStorage } from './device/KeyValueStorage';
 import type { Links } from './device/Links';
+import type { LocalNotifications } from './device/LocalNotifications';
 import type { LocationService } from './device/LocationService';
 import type { NativeViews } from './device/NativeViews';
 import type { ObservableFlag } from './device/ObservableFlag';
 import type { PasswordHasher } from './device/PasswordHasher';
-import type { Sharing } from './device/Sharing';
-import type { AddressBook } from './device/AddressBook';
-import type { IncomingLinks } from './device/IncomingLinks';
-import type { Clipboard } from './device/Clipboard';
-import type { Calendars } from './device/Calendars';
-import type { LocalNotifications } from './device/LocalNotifications';
 import type { Photos } from './device/Photos';
-import type { FilePicker } from './device/FilePicker';
 import type { Push } from './device/Push';
-import type { Biometrics } from './device/Biometrics';
-import type { Billing } from './device/Billing';
+import type { Sharing } from './device/Sharing';
 
 /** The services that sync needs. */
 export interface SyncServices {

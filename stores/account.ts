@@ -8,9 +8,9 @@ import {
 } from './accountConnection';
 import { startCalendarSync, type CalendarSync } from './calendar/calendarSync';
 import { startReminders, type Reminders } from './calendar/reminders';
-import { startReceipts, type Receipts } from './receipts/receipts';
 import { startChats, type Chats } from './chats/chats';
 import { startPushDelivery } from './push/pushDelivery';
+import { startReceipts, type Receipts } from './receipts/receipts';
 import { startPurchases, type Purchases } from './subscription/purchases';
 
 interface AccountFeatures {

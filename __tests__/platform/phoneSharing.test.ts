@@ -22,12 +22,10 @@ const ENTRIES = {
 
 beforeEach(() => {
   files.clear();
-  jest
-    .mocked(Share.open)
-    .mockResolvedValue({
-      success: true,
-      message: 'com.apple.UIKit.activity.Mail',
-    });
+  jest.mocked(Share.open).mockResolvedValue({
+    success: true,
+    message: 'com.apple.UIKit.activity.Mail',
+  });
   jest.mocked(generatePDF).mockImplementation(async ({ html }) => {
     files.set('/tmp/PDF_1234.pdf', `PDF of ${html}`);
     return { filePath: '/tmp/PDF_1234.pdf' };
@@ -86,13 +84,11 @@ test.each([
 );
 
 test('a dismissed share sheet resolves to false', async () => {
-  jest
-    .mocked(Share.open)
-    .mockResolvedValue({
-      dismissedAction: true,
-      success: false,
-      message: 'CANCELED',
-    });
+  jest.mocked(Share.open).mockResolvedValue({
+    dismissedAction: true,
+    success: false,
+    message: 'CANCELED',
+  });
 
   expect(await phoneSharing.shareText('Hello')).toBe(false);
 });

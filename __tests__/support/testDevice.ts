@@ -1,8 +1,8 @@
 import { createFakeSyncServices } from '../../dev/fakes/createFakeSyncServices';
-import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import type { Change } from '../../model/sync/change';
 import type { RecordType } from '../../model/sync/recordTypes';
 import { createApiClient } from '../../services/api/ApiClient';
+import { createMemoryStorage } from '../../services/storage/memoryStorage';
 import { SyncClient } from '../../services/sync/SyncClient';
 import { openRecordStore } from '../../stores/recordStore';
 import type { TestServer } from './testServer';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { findSimilarItems } from '../../model/common/findSimilarItems';
-import { Button } from '../inputs/Button';
+import { Button } from '../buttons/Button';
 import { Stack } from '../layout/containers';
 import { Caption } from '../text';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { ButtonLabel, ButtonOutline } from '../buttons/Button';
 import { Icon } from '../Icon';
-import { ButtonLabel, ButtonOutline } from '../inputs/Button';
 import { PaddedStack, Stack } from '../layout/containers';
 
 const Explanation = styled(PaddedStack)`

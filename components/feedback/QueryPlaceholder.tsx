@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ServerQuery } from '../../contexts/useServerQuery';
-import { Button } from '../inputs/Button';
+import { Button } from '../buttons/Button';
 import { PaddedStack } from '../layout/containers';
 import { LoadingList } from './LoadingList';
 import { StatusMessage } from './StatusMessage';

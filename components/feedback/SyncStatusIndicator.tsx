@@ -6,8 +6,8 @@ import { WalkthroughContext } from '../../contexts/learn/WalkthroughContext';
 import { formatCount } from '../../formatters/text';
 import { SPACING } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
+import { LinkButton } from '../buttons/LinkButton';
 import { Icon, type IconName } from '../Icon';
-import { LinkButton } from '../inputs/LinkButton';
 import { Row } from '../layout/containers';
 import { Caption } from '../text';
 

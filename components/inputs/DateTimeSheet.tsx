@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { useServices } from '../../contexts/AppContext';
+import { Button } from '../buttons/Button';
 import { BottomSheet } from '../layout/BottomSheet';
 import { Columns } from '../layout/Columns';
-import { Button } from './Button';
 
 const Centered = styled.View`
   align-items: center;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { SPACING } from '../../theme/metrics';
-import { ButtonLabel, ButtonOutline } from './Button';
+import { ButtonLabel, ButtonOutline } from '../buttons/Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 /** The gap as a share of the narrowest grid, which is 288 wide. */

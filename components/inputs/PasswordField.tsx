@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { OutlinedIconButton } from '../buttons/IconButton';
 import { Fill, Row } from '../layout/containers';
 import { FieldFrame } from './FieldFrame';
-import { OutlinedIconButton } from './IconButton';
 import { TextBox } from './TextBox';
 import type { TextFieldProps } from './TextField';
 

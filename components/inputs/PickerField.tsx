@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
 import { SPACING } from '../../theme/metrics';
+import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../Icon';
 import { Body } from '../text';
 import { FieldFrame, inputBoxStyle, type FieldFrameProps } from './FieldFrame';
-import { Touchable } from './Touchable';
 
 const Box = styled(Touchable)<{ $hasError?: boolean }>`
   ${inputBoxStyle}

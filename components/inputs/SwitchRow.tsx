@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../Icon';
 import { Fill } from '../layout/containers';
 import { Caption, RowTitle } from '../text';
-import { Touchable } from './Touchable';
 
 const TouchRow = styled(Touchable)`
   flex-direction: row;

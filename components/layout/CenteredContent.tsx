@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { PaddedStack, ScrollContent } from './containers';
+import { PaddedStack } from './containers';
+import { ScrollContent } from './ScrollContent';
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useSubscribePrompt } from '../../contexts/subscription/SubscriptionGuard';
 import { useSubscription } from '../../contexts/subscription/useSubscription';
-import { IconButton } from '../inputs/IconButton';
+import { IconButton } from '../buttons/IconButton';
 import { RequireSubscription } from '../subscription/RequireSubscription';
 import { Caption } from '../text';
-import { PaddedStack, ScrollContent } from './containers';
+import { PaddedStack } from './containers';
 import { HeaderPanel } from './HeaderPanel';
 import { Screen } from './Screen';
+import { ScrollContent } from './ScrollContent';
 
 interface Props {
   title: string;

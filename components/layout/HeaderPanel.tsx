@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { WalkthroughContext } from '../../contexts/learn/WalkthroughContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
-import { IconButton } from '../inputs/IconButton';
+import { IconButton } from '../buttons/IconButton';
 import { WalkthroughBanner } from '../learn/WalkthroughBanner';
 import { Title } from '../text';
 import { Fill } from './containers';

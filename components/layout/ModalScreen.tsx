@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
-import { IconButton } from '../inputs/IconButton';
+import { IconButton } from '../buttons/IconButton';
 import { HeaderPanel } from './HeaderPanel';
 import { Screen } from './Screen';
 

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { RecordEditor } from '../../contexts/editing/useRecordEditor';
 import type { EditableType } from '../../model/sync/recordTypes';
-import { Button } from '../inputs/Button';
-import { ActionBar } from './ActionBar';
 import { EditorScreen } from './EditorScreen';
+import { SaveBar } from './SaveBar';
 
 interface Props<Type extends EditableType> {
   editor: RecordEditor<Type>;
@@ -32,15 +31,7 @@ export function RecordEditorScreen<Type extends EditableType>({
       onDelete={
         editor.isNew ? undefined : () => editor.deleteAndLeave(deletionQuestion)
       }
-      footer={
-        <ActionBar>
-          <Button
-            label="Save"
-            variant="primary"
-            onPress={editor.saveAndLeave}
-          />
-        </ActionBar>
-      }
+      footer={<SaveBar onSave={editor.saveAndLeave} />}
     >
       {children}
     </EditorScreen>

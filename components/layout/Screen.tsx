@@ -13,7 +13,7 @@ const Content = styled.View<{ $bottomInset: number }>`
   padding-bottom: ${({ $bottomInset }) => $bottomInset}px;
 `;
 
-export function useIsTabScreen(): boolean {
+function useIsTabScreen(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
 

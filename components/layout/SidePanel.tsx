@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
-import { IconButton } from '../inputs/IconButton';
+import { IconButton } from '../buttons/IconButton';
 import { HeaderPanel } from './HeaderPanel';
 import { Screen } from './Screen';
 

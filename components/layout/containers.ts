@@ -22,5 +22,3 @@ export const PaddedStack = styled.View`
   padding: ${SPACING.medium}px;
   gap: ${SPACING.medium}px;
 `;
-
-export { ScrollContent } from './ScrollContent';

@@ -5,7 +5,7 @@ import {
   type WalkthroughRun,
 } from '../../contexts/learn/WalkthroughContext';
 import { SPACING } from '../../theme/metrics';
-import { LinkButton } from '../inputs/LinkButton';
+import { LinkButton } from '../buttons/LinkButton';
 import { Fill, Row } from '../layout/containers';
 import { Body, Label, RowTitle } from '../text';
 

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import styled, { css } from 'styled-components/native';
 import { SPACING } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
+import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../Icon';
-import { Touchable } from '../inputs/Touchable';
 import { Caption, RowTitle } from '../text';
 
 const rowStyle = css<{ $isHighlighted: boolean }>`

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { SPACING } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
-import { Touchable } from '../inputs/Touchable';
+import { Touchable } from '../buttons/Touchable';
 import { Fill, Row } from '../layout/containers';
 import { Caption } from '../text';
 

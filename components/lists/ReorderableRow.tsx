@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { IconButton } from '../buttons/IconButton';
+import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../Icon';
-import { IconButton } from '../inputs/IconButton';
-import { Touchable } from '../inputs/Touchable';
 import { Caption, RowTitle } from '../text';
 
 const Container = styled.View<{ $isDragged: boolean }>`

@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { useAccount, useTable } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/AppContext';
 import { formatIsoDate } from '../../formatters/dates';

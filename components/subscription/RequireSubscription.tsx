@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useSubscription } from '../../contexts/subscription/useSubscription';
-import { Button } from '../inputs/Button';
+import { Button } from '../buttons/Button';
 import { ActionBar } from '../layout/ActionBar';
 
 /** Once the subscription has expired, replaces `children`, which save or send, with a button to the plans. */

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
-import { useAccount } from '../AccountContext';
-import { useServices } from '../AppContext';
 import type { AssistantReply } from '../../model/assistant/assistantReply';
 import { getUserMessage } from '../../model/common/UserFacingError';
 import { hasErrorCode } from '../../services/api/ApiClient';
 import { requestAnswer } from '../../services/api/assistantApi';
+import { useAccount } from '../AccountContext';
+import { useServices } from '../AppContext';
 
 export type AssistantResult =
   | { status: 'idle' | 'loading' | 'offline' }

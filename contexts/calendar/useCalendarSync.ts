@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { UserFacingError } from '../../model/common/UserFacingError';
 import type { DeviceCalendar } from '../../model/calendar/calendarEvent';
+import { UserFacingError } from '../../model/common/UserFacingError';
 import {
   CALENDAR_DENIED_MESSAGE,
   type CalendarSync,

@@ -1,35 +1,35 @@
 import type { Services } from '../../services/Services';
-import { createFakeDialogs, type FakeDialogs } from './fakeDialogs';
-import { fakePasswordHasher } from './fakePasswordHasher';
-import { createFakeKeychain } from './fakeKeychain';
-import { createFakeLinks, type FakeLinks } from './fakeLinks';
-import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import {
   createFakeSyncServices,
   type DeviceOptions,
   type FakeSyncServices,
 } from './createFakeSyncServices';
-import { FakeDateTimePicker } from './views/FakeDateTimePicker';
-import { FakeSkeletonList } from './views/FakeSkeletonList';
-import { createFakeSharing, type FakeSharing } from './fakeSharing';
 import { createFakeAddressBook, type FakeAddressBook } from './fakeAddressBook';
+import { createFakeBilling, type FakeBilling } from './fakeBilling';
+import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
+import { createFakeCalendars, type FakeCalendars } from './fakeCalendars';
+import { createFakeClipboard, type FakeClipboard } from './fakeClipboard';
+import { createFakeDialogs, type FakeDialogs } from './fakeDialogs';
+import { createFakeFilePicker, type FakeFilePicker } from './fakeFilePicker';
 import {
   createFakeIncomingLinks,
   type FakeIncomingLinks,
 } from './fakeIncomingLinks';
-import { createFakeClipboard, type FakeClipboard } from './fakeClipboard';
-import { createFakeCalendars, type FakeCalendars } from './fakeCalendars';
+import { createFakeKeychain } from './fakeKeychain';
+import { createFakeLinks, type FakeLinks } from './fakeLinks';
 import {
   createFakeLocalNotifications,
   type FakeLocalNotifications,
 } from './fakeLocalNotifications';
+import { createFakeLocation, type FakeLocation } from './fakeLocation';
+import { fakePasswordHasher } from './fakePasswordHasher';
 import { createFakePhotos, type FakePhotos } from './fakePhotos';
-import { createFakeFilePicker, type FakeFilePicker } from './fakeFilePicker';
-import { FakeCamera } from './views/FakeCamera';
 import { createFakePush, type FakePush } from './fakePush';
-import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
-import { createFakeBilling, type FakeBilling } from './fakeBilling';
+import { createFakeSharing, type FakeSharing } from './fakeSharing';
+import { FakeCamera } from './views/FakeCamera';
+import { FakeDateTimePicker } from './views/FakeDateTimePicker';
 import { FakeMap } from './views/FakeMap';
+import { FakeSkeletonList } from './views/FakeSkeletonList';
 
 export type FakeServices = Services &
   FakeSyncServices & {

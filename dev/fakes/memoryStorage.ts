@@ -1,8 +1,6 @@
 import type { KeyValueStorage } from '../../services/device/KeyValueStorage';
 import { createMemoryStorage } from '../../services/storage/memoryStorage';
 
-export { createMemoryStorage };
-
 /** Returns an `openStorage` function for one device. The same name opens the same storage. */
 export function createMemoryStorageOpener(): (name: string) => KeyValueStorage {
   const storages: Record<string, KeyValueStorage> = {};

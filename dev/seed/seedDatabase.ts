@@ -4,21 +4,21 @@ import { createAccount } from '../../server/auth/accounts';
 import type { ServerContext } from '../../server/ServerContext';
 import { pruneNotifications } from './pruneNotifications';
 import { pushSeedChanges } from './pushSeedChanges';
+import { seedAvailability } from './seedAvailability';
+import { seedBands } from './seedBands';
 import { seedBandShows } from './seedBandShows';
+import { seedChats } from './seedChats';
 import type { SeedContext } from './SeedContext';
 import { seedEverydayMoney } from './seedEverydayMoney';
-import { seedSoloShows } from './seedSoloShows';
-import { TEST_LOGINS, TEST_PASSWORD, type SeedRole } from './testLogins';
-import { seedNetwork } from './seedNetwork';
-import { seedBands } from './seedBands';
-import { seedAvailability } from './seedAvailability';
-import { seedSetlists } from './seedSetlists';
-import { seedInvoices } from './seedInvoices';
-import { seedReceipts } from './seedReceipts';
-import { seedTax } from './seedTax';
-import { seedChats } from './seedChats';
 import { seedFillRequests } from './seedFillRequests';
 import { seedGearPosts } from './seedGearPosts';
+import { seedInvoices } from './seedInvoices';
+import { seedNetwork } from './seedNetwork';
+import { seedReceipts } from './seedReceipts';
+import { seedSetlists } from './seedSetlists';
+import { seedSoloShows } from './seedSoloShows';
+import { seedTax } from './seedTax';
+import { TEST_LOGINS, TEST_PASSWORD, type SeedRole } from './testLogins';
 
 const SEED_STEPS = [
   seedBandShows,

@@ -3,10 +3,10 @@ import { html, type SafeHtml } from '../../formatters/html';
 import { formatMileageRate, formatMiles } from '../../formatters/mileage';
 import { formatCents } from '../../formatters/money';
 import { calculateMileageCents, sumMiles } from '../../model/mileage/mileage';
+import { filterByTravelType } from '../../model/mileage/travelType';
 import { sortEntriesLatestFirst } from '../../model/money/entryFilter';
 import type { MoneyEntry } from '../../model/money/moneyEntry';
 import type { TaxYearSummary } from '../../model/tax/summarizeTaxYear';
-import { filterByTravelType } from '../../model/mileage/travelType';
 import { buildAmountColumns, renderTable, type TableRow } from './reportTable';
 
 /** An entry that was typed or imported as an amount may have no miles, or use another rate. */

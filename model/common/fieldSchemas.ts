@@ -3,7 +3,7 @@ import { isValidTimeZone } from './zonedTime';
 
 export const MAX_AMOUNT_CENTS = 100_000_000;
 export const MAX_NAME_LENGTH = 200;
-export const MAX_NOTES_LENGTH = 5_000;
+const MAX_NOTES_LENGTH = 5_000;
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN =

@@ -1,7 +1,7 @@
+import type { Category, EntryKind } from './moneyEntry';
 import { EXPENSE_VOCABULARY } from './vocabulary/expenseVocabulary';
 import { INCOME_VOCABULARY } from './vocabulary/incomeVocabulary';
 import { createPhraseClassifier } from './vocabulary/phraseClassifier';
-import type { Category, EntryKind } from './moneyEntry';
 
 export interface CategoryQuery {
   kind: EntryKind;

@@ -2,17 +2,30 @@ import type { z } from 'zod';
 import type { AccountDetails } from '../account/credentials';
 import type { Subscription } from '../account/subscription';
 import { userFieldsSchema, type User } from '../account/user';
+import { bandFieldsSchema, type Band } from '../bands/band';
+import { bandMemberFieldsSchema, type BandMember } from '../bands/bandMember';
 import {
   availabilityFieldsSchema,
   type Availability,
 } from '../calendar/availability';
+import type { Chat } from '../chats/chat';
+import { readMarkerFieldsSchema, type ReadMarker } from '../chats/readMarker';
 import {
   CONTACT_COMPUTED_DEFAULTS,
   contactFieldsSchema,
   type Contact,
 } from '../directory/contact';
 import { venueFieldsSchema, type Venue } from '../directory/venue';
+import type { FillRequest } from '../fill/fillRequest';
 import { invoiceFieldsSchema, type Invoice } from '../invoices/invoice';
+import {
+  invoiceSettingsFieldsSchema,
+  type InvoiceSettings,
+} from '../invoices/invoiceSettings';
+import {
+  joinRequestFieldsSchema,
+  type JoinRequest,
+} from '../lineup/joinRequest';
 import {
   LINEUP_MEMBER_COMPUTED_DEFAULTS,
   lineupMemberFieldsSchema,
@@ -24,6 +37,9 @@ import {
   moneyEntryFieldsSchema,
   type MoneyEntry,
 } from '../money/moneyEntry';
+import { blockFieldsSchema, type Block } from '../network/block';
+import { connectionFieldsSchema, type Connection } from '../network/connection';
+import type { Musician } from '../network/musician';
 import {
   notificationFieldsSchema,
   type Notification,
@@ -43,24 +59,8 @@ import {
   type SetlistEntry,
 } from '../songs/setlistEntry';
 import { songFieldsSchema, type Song } from '../songs/song';
-import type { Musician } from '../network/musician';
-import { connectionFieldsSchema, type Connection } from '../network/connection';
-import { blockFieldsSchema, type Block } from '../network/block';
-import { bandFieldsSchema, type Band } from '../bands/band';
-import { bandMemberFieldsSchema, type BandMember } from '../bands/bandMember';
-import {
-  joinRequestFieldsSchema,
-  type JoinRequest,
-} from '../lineup/joinRequest';
-import {
-  invoiceSettingsFieldsSchema,
-  type InvoiceSettings,
-} from '../invoices/invoiceSettings';
-import { taxSettingsFieldsSchema, type TaxSettings } from '../tax/taxSettings';
 import { taxPaymentFieldsSchema, type TaxPayment } from '../tax/taxPayment';
-import type { Chat } from '../chats/chat';
-import { readMarkerFieldsSchema, type ReadMarker } from '../chats/readMarker';
-import type { FillRequest } from '../fill/fillRequest';
+import { taxSettingsFieldsSchema, type TaxSettings } from '../tax/taxSettings';
 
 /** Every synced record, by its `type` on the wire. */
 export interface RecordMap {

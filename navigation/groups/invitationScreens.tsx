@@ -1,4 +1,4 @@
-import { EmailVerificationScreen } from '../../screens/account/EmailVerificationScreen';
+import { EmailVerificationScreen } from '../../screens/account/settings/EmailVerificationScreen';
 import { InvitationClaimScreen } from '../../screens/invitations/InvitationClaimScreen';
 import { Stack } from '../Stack';
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { PaddedStack } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SPACING } from '../../theme/metrics';
 
 const ErrorArea = styled.View`

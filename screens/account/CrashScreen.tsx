@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import type { FallbackProps } from '../../components/feedback/ErrorBoundary';
-import { Button } from '../../components/inputs/Button';
 import { BrandedScreen } from '../../components/layout/BrandedScreen';
 import { useServices, useSession } from '../../contexts/AppContext';
 

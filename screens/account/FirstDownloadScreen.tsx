@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { LoadingList } from '../../components/feedback/LoadingList';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { PaddedStack } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Caption } from '../../components/text';
 import { useAccount, useRecordState } from '../../contexts/AccountContext';
 import { useSession } from '../../contexts/AppContext';

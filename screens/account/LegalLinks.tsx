@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { LinkButton } from '../../components/inputs/LinkButton';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { useServices } from '../../contexts/AppContext';
 import { useOpenWebPage } from '../../contexts/useOpenWebPage';
 import { SPACING } from '../../theme/metrics';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/buttons/Button';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { CenteredContent } from '../../components/layout/CenteredContent';
 import { Screen } from '../../components/layout/Screen';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { LabeledValue } from '../../components/feedback/LabeledValue';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { PaddedStack } from '../../components/layout/containers';
 import { ListRow } from '../../components/lists/ListRow';
 import { VirtualList } from '../../components/lists/VirtualList';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/inputs/IconButton';
+import { IconButton } from '../../components/buttons/IconButton';
 import { SidePanel } from '../../components/layout/SidePanel';
 import { useAssistant } from '../../contexts/assistant/useAssistant';
 import { QuestionBar } from './QuestionBar';

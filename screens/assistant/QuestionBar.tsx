@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
-import { OutlinedIconButton } from '../../components/inputs/IconButton';
+import { OutlinedIconButton } from '../../components/buttons/IconButton';
 import { TextBox } from '../../components/inputs/TextBox';
 import { Fill, Row } from '../../components/layout/containers';
 import type { Assistant } from '../../contexts/assistant/useAssistant';

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { LoadingList } from '../../components/feedback/LoadingList';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { PaddedStack } from '../../components/layout/containers';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListRow } from '../../components/lists/ListRow';
 import type { Assistant } from '../../contexts/assistant/useAssistant';

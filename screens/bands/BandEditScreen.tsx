@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { TextField } from '../../components/inputs/TextField';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { EditorScreen } from '../../components/layout/EditorScreen';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { Columns } from '../../components/layout/Columns';
 import { ExpandableRow } from '../../components/lists/ExpandableRow';
 import { useActivateMember } from '../../contexts/lineup/useActivateMember';

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
 import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
-import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { PaddedStack } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListRow } from '../../components/lists/ListRow';
 import { useSaveIfConfirmed } from '../../contexts/lineup/useSaveIfConfirmed';

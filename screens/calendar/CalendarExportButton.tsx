@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { useTable } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/AppContext';
 import { useCalendarSync } from '../../contexts/calendar/useCalendarSync';
 import { formatEventText } from '../../formatters/calendar';
+import type { DeviceCalendar } from '../../model/calendar/calendarEvent';
 import { buildEventSource } from '../../model/calendar/eventSource';
 import { getUserMessage } from '../../model/common/UserFacingError';
 import type { Show } from '../../model/shows/show';
-import type { DeviceCalendar } from '../../model/calendar/calendarEvent';
 import { CalendarChoiceModal } from './CalendarChoiceModal';
 
 /** Adds `show` to the phone's calendar. The first use asks which calendar. */

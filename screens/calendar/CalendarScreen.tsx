@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/inputs/IconButton';
-import { LinkButton } from '../../components/inputs/LinkButton';
-import { ScrollContent } from '../../components/layout/containers';
+import { IconButton } from '../../components/buttons/IconButton';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { SectionNote } from '../../components/layout/SectionNote';
 import { ListRow } from '../../components/lists/ListRow';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { QueryPlaceholder } from '../../components/feedback/QueryPlaceholder';
-import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ListRow } from '../../components/lists/ListRow';
 import { Body } from '../../components/text';
 import { useRecord } from '../../contexts/AccountContext';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
-import { IconButton } from '../../components/inputs/IconButton';
-import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { RequireSubscription } from '../../components/subscription/RequireSubscription';
 import {
   useAccount,

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
-import { Button } from '../../components/inputs/Button';
 import { SearchBox } from '../../components/inputs/SearchBox';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { OutlinedIconButton } from '../../components/inputs/IconButton';
+import { OutlinedIconButton } from '../../components/buttons/IconButton';
 import { TextBox } from '../../components/inputs/TextBox';
 import { Fill, Row, Stack } from '../../components/layout/containers';
 import { Caption } from '../../components/text';

@@ -1,9 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryPlaceholder } from '../../components/feedback/QueryPlaceholder';
-import { Button } from '../../components/inputs/Button';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { PaddedStack } from '../../components/layout/containers';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useAccount } from '../../contexts/AccountContext';
 import type { ChatHistory } from '../../contexts/chats/useChatHistory';
 import { useToday } from '../../contexts/useNow';

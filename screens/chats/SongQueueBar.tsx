@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { ButtonOutline } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { Icon } from '../../components/Icon';
-import { ButtonOutline } from '../../components/inputs/Button';
-import { IconButton } from '../../components/inputs/IconButton';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { Fill, Row } from '../../components/layout/containers';
 import { Body, Caption, RowTitle } from '../../components/text';
 import { useAccount, useTable } from '../../contexts/AccountContext';

@@ -1,5 +1,5 @@
 import styled, { css } from 'styled-components/native';
-import { Touchable } from '../../components/inputs/Touchable';
+import { Touchable } from '../../components/buttons/Touchable';
 import { SPACING } from '../../theme/metrics';
 
 const boxStyle = css`

@@ -1,10 +1,10 @@
 import { useCallback, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryPlaceholder } from '../../components/feedback/QueryPlaceholder';
-import { Button } from '../../components/inputs/Button';
-import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useServices } from '../../contexts/AppContext';
 import { useServerQuery } from '../../contexts/useServerQuery';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { OutlinedIconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OutlinedIconButton } from '../../components/inputs/IconButton';
 import { buildOptions, OptionGrid } from '../../components/inputs/OptionGrid';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { Columns } from '../../components/layout/Columns';
 import { ConflictWarnings } from '../../components/shows/ConflictWarnings';
 import { useAccount, useTables } from '../../contexts/AccountContext';

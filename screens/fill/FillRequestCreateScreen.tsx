@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { AmountField } from '../../components/inputs/NumberField';
 import { PickerField } from '../../components/inputs/PickerField';
-import { SendBar } from '../../components/inputs/SendBar';
 import { MultilineTextField } from '../../components/inputs/TextField';
 import { EditorScreen } from '../../components/layout/EditorScreen';
+import { SendBar } from '../../components/layout/SendBar';
 import { useAccount, useRecord } from '../../contexts/AccountContext';
 import { useDiscardGuard } from '../../contexts/editing/useDiscardGuard';
 import { useDraft } from '../../contexts/editing/useDraft';

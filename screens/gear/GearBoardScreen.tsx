@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { Button } from '../../components/buttons/Button';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryPlaceholder } from '../../components/feedback/QueryPlaceholder';
-import { Button } from '../../components/inputs/Button';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';

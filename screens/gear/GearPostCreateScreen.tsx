@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { TextField } from '../../components/inputs/TextField';
 import { EditorScreen } from '../../components/layout/EditorScreen';
+import { SendBar } from '../../components/layout/SendBar';
 import { useHomePosition } from '../../contexts/account/useHomePosition';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/AppContext';
@@ -15,7 +16,6 @@ import {
 } from '../../model/gear/gearPost';
 import { PositionField } from '../map/PositionField';
 import { DeadlineFields } from './DeadlineFields';
-import { SendBar } from '../../components/inputs/SendBar';
 
 export function GearPostCreateScreen(): ReactElement {
   const { dialogs } = useServices();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { Stack } from '../../components/layout/containers';
 import { ExpandableRow } from '../../components/lists/ExpandableRow';
 import type { ListRowProps } from '../../components/lists/ListRow';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { MultilineTextField } from '../../components/inputs/TextField';
 import { EditorScreen } from '../../components/layout/EditorScreen';
+import { SendBar } from '../../components/layout/SendBar';
 import { RowTitle } from '../../components/text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useDiscardGuard } from '../../contexts/editing/useDiscardGuard';
@@ -8,7 +9,6 @@ import { useDraft } from '../../contexts/editing/useDraft';
 import { useGearApi } from '../../contexts/gear/useGearApi';
 import { gearReplySchema, MAX_REPLY_LENGTH } from '../../model/gear/gearPost';
 import type { ScreenProps } from '../../navigation/routes';
-import { SendBar } from '../../components/inputs/SendBar';
 
 export function GearReplyCreateScreen({
   route,

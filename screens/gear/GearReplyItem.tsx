@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { IconButton } from '../../components/inputs/IconButton';
+import { IconButton } from '../../components/buttons/IconButton';
 import { Fill, Row, Stack } from '../../components/layout/containers';
 import { Body, Caption } from '../../components/text';
 import { useAccount } from '../../contexts/AccountContext';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { Columns } from '../../components/layout/Columns';
 import { useServices } from '../../contexts/AppContext';
 import { useGearApi } from '../../contexts/gear/useGearApi';

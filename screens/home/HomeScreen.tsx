@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { Button } from '../../components/buttons/Button';
 import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
-import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { AssistantButton } from '../assistant/AssistantButton';
 import { UnreadMessagesRow } from '../chats/UnreadMessagesRow';
 import { NotificationsButton } from '../notifications/NotificationsButton';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
-import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { LinkRow } from '../../components/lists/ListRow';
 import { AssistantButton } from '../assistant/AssistantButton';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Button } from '../../components/inputs/Button';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ShowRow } from '../../components/shows/ShowRow';
 import { useAccount, useTables } from '../../contexts/AccountContext';

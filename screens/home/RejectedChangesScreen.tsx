@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { Columns } from '../../components/layout/Columns';
 import { PaddedStack } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';

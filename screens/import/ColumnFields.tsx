@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
 import type { Choice } from '../../components/inputs/ChoiceModal';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { Caption } from '../../components/text';
 import { joinDetails } from '../../formatters/text';
 import { listDistinct } from '../../model/common/collections';

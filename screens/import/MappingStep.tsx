@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { LabeledValue } from '../../components/feedback/LabeledValue';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { PaddedStack } from '../../components/layout/containers';
 import { EditorScreen } from '../../components/layout/EditorScreen';
 import { useAccount, useTable } from '../../contexts/AccountContext';

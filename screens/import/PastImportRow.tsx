@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../../components/inputs/IconButton';
+import { IconButton } from '../../components/buttons/IconButton';
 import { ListRow } from '../../components/lists/ListRow';
 import { useServices } from '../../contexts/AppContext';
 import { formatMediumDate } from '../../formatters/dates';

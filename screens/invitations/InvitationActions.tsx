@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { useRecord } from '../../contexts/AccountContext';
 import {
   isActiveMember,

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { MultilineTextField } from '../../components/inputs/TextField';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { PaddedStack } from '../../components/layout/containers';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Body } from '../../components/text';
 import { useDraft } from '../../contexts/editing/useDraft';
 import { invitationLinkFormSchema } from '../../model/invitations/invitation';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { Button } from '../../components/buttons/Button';
 import { LabeledValue } from '../../components/feedback/LabeledValue';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { PaddedStack } from '../../components/layout/containers';
 import { ModalScreen } from '../../components/layout/ModalScreen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Body, Caption } from '../../components/text';
 import { useRecord } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/AppContext';

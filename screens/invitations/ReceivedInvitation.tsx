@@ -1,10 +1,11 @@
 import { useCallback, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { LabeledValue } from '../../components/feedback/LabeledValue';
 import { QueryPlaceholder } from '../../components/feedback/QueryPlaceholder';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { PaddedStack } from '../../components/layout/containers';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Figure } from '../../components/text';
 import { useInvitations } from '../../contexts/invitations/useInvitations';
 import { useAsyncAction } from '../../contexts/useAsyncAction';

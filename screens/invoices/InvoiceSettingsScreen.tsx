@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
 import { NumberField } from '../../components/inputs/NumberField';
 import {
   MultilineTextField,
   TextField,
 } from '../../components/inputs/TextField';
-import { ActionBar } from '../../components/layout/ActionBar';
 import { EditorScreen } from '../../components/layout/EditorScreen';
+import { SaveBar } from '../../components/layout/SaveBar';
 import { useAccount, useRecord } from '../../contexts/AccountContext';
 import { useRecordEditor } from '../../contexts/editing/useRecordEditor';
 import { parseStartNumber } from '../../model/invoices/invoiceNumbers';
@@ -27,15 +26,7 @@ export function InvoiceSettingsScreen(): ReactElement {
     <EditorScreen
       title="Invoice Settings"
       hasErrors={editor.hasErrors}
-      footer={
-        <ActionBar>
-          <Button
-            label="Save"
-            variant="primary"
-            onPress={editor.saveAndLeave}
-          />
-        </ActionBar>
-      }
+      footer={<SaveBar onSave={editor.saveAndLeave} />}
     >
       <TextField
         label="Business name"

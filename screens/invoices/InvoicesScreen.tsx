@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { FigureRow } from '../../components/feedback/LabeledValue';
 import {
   IconButton,
   OutlinedIconButton,
-} from '../../components/inputs/IconButton';
+} from '../../components/buttons/IconButton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { FigureRow } from '../../components/feedback/LabeledValue';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/lists/ListRow';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { MissingRecordScreen } from '../../components/feedback/MissingRecordScreen';
-import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ShowSchedule } from '../../components/shows/ShowSchedule';
 import { useAccount, useRecord } from '../../contexts/AccountContext';
 import type { ScreenProps } from '../../navigation/routes';

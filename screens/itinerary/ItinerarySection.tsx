@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { LinkButton } from '../../components/inputs/LinkButton';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { SectionNote } from '../../components/layout/SectionNote';
 import { Body } from '../../components/text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { LinkRow } from '../../components/lists/ListRow';
 import { Caption } from '../../components/text';
 import { useCompletedWalkthroughIds } from '../../contexts/learn/useCompletedWalkthroughIds';

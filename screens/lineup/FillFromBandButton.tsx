@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { ChoiceModal } from '../../components/inputs/ChoiceModal';
 import { useAccount, useTables } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/AppContext';

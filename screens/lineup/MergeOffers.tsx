@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { ExpandableRow } from '../../components/lists/ExpandableRow';
 import { Caption } from '../../components/text';
 import { useAccount, useTable, useTables } from '../../contexts/AccountContext';

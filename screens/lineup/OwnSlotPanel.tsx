@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { Columns } from '../../components/layout/Columns';
 import { PaddedStack } from '../../components/layout/containers';
 import { SectionHeader } from '../../components/layout/SectionHeader';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ModalScreen } from '../../components/layout/ModalScreen';
 import { Caption } from '../../components/text';

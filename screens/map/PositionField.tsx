@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import {
   FieldFrame,
   type FieldFrameProps,
 } from '../../components/inputs/FieldFrame';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { Columns } from '../../components/layout/Columns';
 import { Fill, Row } from '../../components/layout/containers';
 import { Caption } from '../../components/text';

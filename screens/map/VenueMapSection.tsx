@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { PaddedStack } from '../../components/layout/containers';
 import { useRecord } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/AppContext';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { Columns } from '../../components/layout/Columns';
 import { Stack } from '../../components/layout/containers';
 import { Caption } from '../../components/text';

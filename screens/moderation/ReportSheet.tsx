@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { buildOptions, OptionField } from '../../components/inputs/OptionGrid';
 import { BottomSheet } from '../../components/layout/BottomSheet';
 import { Columns } from '../../components/layout/Columns';

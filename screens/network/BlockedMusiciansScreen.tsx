@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/lists/ListRow';

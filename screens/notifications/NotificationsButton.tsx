@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { IconButton } from '../../components/buttons/IconButton';
 import { CountBadge } from '../../components/feedback/CountBadge';
-import { IconButton } from '../../components/inputs/IconButton';
 import { useTable } from '../../contexts/AccountContext';
 
 const BadgeSlot = styled.View`

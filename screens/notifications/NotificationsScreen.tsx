@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import type { IconName } from '../../components/Icon';
-import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
@@ -11,14 +11,14 @@ import { useTable } from '../../contexts/AccountContext';
 import { useNow } from '../../contexts/useNow';
 import { useSaveChanges } from '../../contexts/useSaveChanges';
 import { formatAge } from '../../formatters/dates';
-import {
-  buildMarkReadChanges,
-  sortNotifications,
-} from '../../model/notifications/notificationList';
 import type {
   Notification,
   NotificationKind,
 } from '../../model/notifications/notification';
+import {
+  buildMarkReadChanges,
+  sortNotifications,
+} from '../../model/notifications/notificationList';
 import { useOpenNotification } from './useOpenNotification';
 
 const KIND_ICONS: Record<NotificationKind, IconName> = {

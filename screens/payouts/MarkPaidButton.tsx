@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button, type ButtonVariant } from '../../components/inputs/Button';
+import { Button, type ButtonVariant } from '../../components/buttons/Button';
 import { DateInput } from '../../components/inputs/DateInput';
 import { BottomSheet } from '../../components/layout/BottomSheet';
 import { Columns } from '../../components/layout/Columns';

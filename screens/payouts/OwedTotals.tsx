@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { Touchable } from '../../components/buttons/Touchable';
 import { LabeledValue } from '../../components/feedback/LabeledValue';
-import { Touchable } from '../../components/inputs/Touchable';
 import { Row } from '../../components/layout/containers';
 import { useAccount, useTables } from '../../contexts/AccountContext';
 import { formatCents } from '../../formatters/money';

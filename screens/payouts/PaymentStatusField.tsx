@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
 import { SwitchRow } from '../../components/inputs/SwitchRow';
 import { Caption } from '../../components/text';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { FigureRow } from '../../components/feedback/LabeledValue';
 import { MissingRecordScreen } from '../../components/feedback/MissingRecordScreen';
 import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
-import { Button } from '../../components/inputs/Button';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/lists/VirtualList';

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
-import {
-  Fill,
-  PaddedStack,
-  ScrollContent,
-} from '../../components/layout/containers';
+import { Fill, PaddedStack } from '../../components/layout/containers';
 import { ModalScreen } from '../../components/layout/ModalScreen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useServices } from '../../contexts/AppContext';
 import { useCamera } from '../../contexts/receipts/useCamera';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { Columns } from '../../components/layout/Columns';
 import { Stack } from '../../components/layout/containers';
 import { useServices } from '../../contexts/AppContext';

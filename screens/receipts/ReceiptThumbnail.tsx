@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { Button } from '../../components/buttons/Button';
+import { Touchable } from '../../components/buttons/Touchable';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
-import { Touchable } from '../../components/inputs/Touchable';
 import { Caption } from '../../components/text';
 import { useReceiptImage } from '../../contexts/receipts/useReceiptImage';
 import { ReceiptViewer } from './ReceiptViewer';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, type LayoutRectangle } from 'react-native';
 import styled from 'styled-components/native';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { ScrollContent } from '../../components/layout/containers';
 import { ModalScreen } from '../../components/layout/ModalScreen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 
 const ZOOMED_SCALE = 2.5;
 

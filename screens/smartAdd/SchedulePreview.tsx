@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
+import { Button } from '../../components/buttons/Button';
 import { DateTimeSheet } from '../../components/inputs/DateTimeSheet';
 import { AmountField } from '../../components/inputs/NumberField';
 import { BottomSheet } from '../../components/layout/BottomSheet';

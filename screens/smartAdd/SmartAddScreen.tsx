@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Button } from '../../components/inputs/Button';
 import { MultilineTextField } from '../../components/inputs/TextField';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { EditorScreen } from '../../components/layout/EditorScreen';

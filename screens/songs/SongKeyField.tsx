@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
-import { LinkButton } from '../../components/inputs/LinkButton';
 import { buildOptions, OptionGrid } from '../../components/inputs/OptionGrid';
 import { Stack } from '../../components/layout/containers';
 import type { FieldBinding } from '../../contexts/editing/useDraft';

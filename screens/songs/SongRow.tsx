@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { FigureRow } from '../../components/feedback/LabeledValue';
-import { Button } from '../../components/inputs/Button';
 import { ExpandableRow } from '../../components/lists/ExpandableRow';
 import { formatSongLength, formatTempo } from '../../formatters/songs';
 import type { SongSortField } from '../../model/songs/searchSongs';

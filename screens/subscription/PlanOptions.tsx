@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { ButtonOutline } from '../../components/buttons/Button';
 import { Icon } from '../../components/Icon';
-import { ButtonOutline } from '../../components/inputs/Button';
 import { Fill, PaddedStack, Stack } from '../../components/layout/containers';
 import { Caption, Figure } from '../../components/text';
 import { useServices } from '../../contexts/AppContext';

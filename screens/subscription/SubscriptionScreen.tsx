@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { Button } from '../../components/buttons/Button';
 import { MissingRecordScreen } from '../../components/feedback/MissingRecordScreen';
 import { QueryPlaceholder } from '../../components/feedback/QueryPlaceholder';
-import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { ScrollContent } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Body } from '../../components/text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useSubscription } from '../../contexts/subscription/useSubscription';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { Button } from '../../components/inputs/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Stack } from '../../components/layout/containers';
 import { useAccount, useRecord } from '../../contexts/AccountContext';

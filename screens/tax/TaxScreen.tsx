@@ -1,10 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { IconButton } from '../../components/buttons/IconButton';
 import { HelpDisclosure } from '../../components/feedback/HelpDisclosure';
 import { FigureRow } from '../../components/feedback/LabeledValue';
-import { IconButton } from '../../components/inputs/IconButton';
-import { PaddedStack, ScrollContent } from '../../components/layout/containers';
+import { PaddedStack } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Caption } from '../../components/text';
 import { useTaxRecords } from '../../contexts/tax/useTaxRecords';
 import { useToday } from '../../contexts/useNow';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/inputs/Button';
 import { AmountField, NumberField } from '../../components/inputs/NumberField';
-import { ActionBar } from '../../components/layout/ActionBar';
 import { EditorScreen } from '../../components/layout/EditorScreen';
+import { SaveBar } from '../../components/layout/SaveBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useRecordEditor } from '../../contexts/editing/useRecordEditor';
 import { formatPercent } from '../../formatters/tax';
@@ -54,15 +53,7 @@ export function TaxSettingsScreen({
     <EditorScreen
       title="Tax Rates"
       hasErrors={editor.hasErrors}
-      footer={
-        <ActionBar>
-          <Button
-            label="Save"
-            variant="primary"
-            onPress={editor.saveAndLeave}
-          />
-        </ActionBar>
-      }
+      footer={<SaveBar onSave={editor.saveAndLeave} />}
     >
       {RATE_FIELDS.map(({ name, label, description }) => (
         <NumberField

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { OutlinedIconButton } from '../../components/inputs/IconButton';
+import { OutlinedIconButton } from '../../components/buttons/IconButton';
 import { Fill, Row } from '../../components/layout/containers';
 import { Figure } from '../../components/text';
 

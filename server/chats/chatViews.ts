@@ -45,7 +45,7 @@ async function selectMemberRows(
 }
 
 /** Returns each member's record of `chat`, by user id. */
-export async function readChatViews(
+async function readChatViews(
   database: Database,
   chat: ChatRow,
 ): Promise<Map<string, Chat>> {

@@ -6,13 +6,13 @@ import { writeConfirmedSlot } from '../lineup/writeConfirmedSlot';
 import { hasBlockBetween } from '../network/relationships';
 import { createNotifications } from '../notifications/createNotifications';
 import type { RecordTransaction } from '../sync/RecordTransaction';
-import { editNotifications, updateOpenRequest } from './fillRequestWrites';
 import {
   publishRecipientViews,
   publishSenderView,
   selectRecipients,
   type Recipient,
 } from './fillRequestViews';
+import { editNotifications, updateOpenRequest } from './fillRequestWrites';
 import type { FillRequestRow } from './tables';
 
 const CLOSED_REFUSALS = {

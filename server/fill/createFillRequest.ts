@@ -10,13 +10,13 @@ import type { Show } from '../../model/shows/show';
 import { HttpError } from '../http/HttpError';
 import { createNotifications } from '../notifications/createNotifications';
 import type { RecordTransaction } from '../sync/RecordTransaction';
-import { findFillRecipients } from './findFillRecipients';
 import {
   buildSenderView,
   publishRecipientViews,
   publishSenderView,
   selectRecipients,
 } from './fillRequestViews';
+import { findFillRecipients } from './findFillRecipients';
 import type { FillRequestRow } from './tables';
 
 async function lockFillableShow(

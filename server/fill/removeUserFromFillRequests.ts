@@ -1,6 +1,6 @@
 import type { RecordTransaction } from '../sync/RecordTransaction';
-import { deleteFillRequest } from './fillRequestWrites';
 import { publishSenderView, selectRecipients } from './fillRequestViews';
+import { deleteFillRequest } from './fillRequestWrites';
 
 /** Runs before the account `userId` is deleted: removes its content, and republishes what others see. */
 export async function removeUserFromFillRequests(

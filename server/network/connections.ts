@@ -1,9 +1,9 @@
+import type { User } from '../../model/account/user';
 import {
   getOtherUserId,
   type Connection,
 } from '../../model/network/connection';
 import { buildMusician } from '../../model/network/musician';
-import type { User } from '../../model/account/user';
 import type { RecordTransaction } from '../sync/RecordTransaction';
 
 export function isPartyTo(connection: Connection, userId: string): boolean {

@@ -15,7 +15,7 @@ export function buildBlockCondition(
 }
 
 /** Returns an SQL condition that is true when the users have an accepted connection. */
-export function buildConnectionCondition(
+function buildConnectionCondition(
   left: UserId,
   right: UserId,
 ): RawBuilder<boolean> {

@@ -1,5 +1,5 @@
-import { HttpError } from '../http/HttpError';
 import type { Database } from '../database/tables';
+import { HttpError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
 import { runTransaction } from '../sync/runTransaction';
 

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { deleteExpiredSessions } from '../auth/sessions';
+import { expireFillRequests } from '../fill/expireFillRequests';
+import { expireGearPosts } from '../gear/expireGearPosts';
 import { deleteOldNotifications } from '../notifications/deleteOldNotifications';
 import { deleteUnreferencedReceipts } from '../receipts/deleteUnreferencedReceipts';
 import type { ServerContext } from '../ServerContext';
 import { completeDueShows } from '../shows/completeDueShows';
-import { expireFillRequests } from '../fill/expireFillRequests';
-import { expireGearPosts } from '../gear/expireGearPosts';
 import { refreshSubscriptions } from '../subscription/refreshSubscriptions';
 
 const INTERVAL_MS = 30_000;

@@ -1,9 +1,9 @@
-import { buildRecoveryChanges } from '../../model/sync/recovery/buildRecoveryChanges';
 import {
   MAX_PUSH_MUTATION_COUNT,
   type Mutation,
   type PullPage,
 } from '../../model/sync/protocol';
+import { buildRecoveryChanges } from '../../model/sync/recovery/buildRecoveryChanges';
 import { hasErrorCode, type ApiClient } from '../api/ApiClient';
 import { createTaskQueue } from '../createTaskQueue';
 import type { Clock } from '../device/Clock';

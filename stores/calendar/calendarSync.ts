@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { DeviceCalendar } from '../../model/calendar/calendarEvent';
 import { listUpcomingCommitments } from '../../model/calendar/listUpcomingCommitments';
 import { isDeepEqual } from '../../model/common/comparison';
 import {
   getUserMessage,
   UserFacingError,
 } from '../../model/common/UserFacingError';
-import type { DeviceCalendar } from '../../model/calendar/calendarEvent';
 import type { StoreServices } from '../../services/Services';
 import { readJson, writeJson } from '../../services/storage/jsonStorage';
 import type { AccountResource } from '../accountConnection';

@@ -1,11 +1,9 @@
 import { createFakeSyncServices } from '../../../dev/fakes/createFakeSyncServices';
-import {
-  createMemoryStorage,
-  createMemoryStorageOpener,
-} from '../../../dev/fakes/memoryStorage';
+import { createMemoryStorageOpener } from '../../../dev/fakes/memoryStorage';
 import { buildDelete, buildUpsert } from '../../../model/sync/change';
 import { createApiClient } from '../../../services/api/ApiClient';
 import { allocateInvoiceNumber } from '../../../services/invoices/allocateInvoiceNumber';
+import { createMemoryStorage } from '../../../services/storage/memoryStorage';
 import { buildNewShow } from '../../support/changes';
 import { buildNewInvoice } from '../../support/invoices';
 import { setUpTestServer } from '../../support/testServer';

@@ -1,7 +1,7 @@
-import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
 import type { Chat } from '../../../model/chats/chat';
 import type { Message } from '../../../model/chats/message';
 import { MessageHistory } from '../../../services/chats/MessageHistory';
+import { createMemoryStorage } from '../../../services/storage/memoryStorage';
 
 const CHAT_ID = 'band-chat:trio';
 

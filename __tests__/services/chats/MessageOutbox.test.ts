@@ -1,7 +1,7 @@
-import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
 import type { UnsentMessage } from '../../../model/chats/message';
 import { ApiError, createOfflineError } from '../../../services/api/ApiClient';
 import { MessageOutbox } from '../../../services/chats/MessageOutbox';
+import { createMemoryStorage } from '../../../services/storage/memoryStorage';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,6 +1,6 @@
-import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
 import { DAY_MS } from '../../../model/common/isoDate';
 import { buildUpsert } from '../../../model/sync/change';
+import { createMemoryStorage } from '../../../services/storage/memoryStorage';
 import { buildNewEntry } from '../../support/changes';
 import {
   openDevice,

@@ -1,10 +1,10 @@
+import { createStore } from 'zustand/vanilla';
 import { createFakeCalendars } from '../../../dev/fakes/fakeCalendars';
 import { createFakeLocalNotifications } from '../../../dev/fakes/fakeLocalNotifications';
 import { createMemoryStorageOpener } from '../../../dev/fakes/memoryStorage';
 import { scheduleFormatter } from '../../../formatters/calendar';
-import { createMutableFlag } from '../../../services/device/ObservableFlag';
-import { createStore } from 'zustand/vanilla';
 import type { Change } from '../../../model/sync/change';
+import { createMutableFlag } from '../../../services/device/ObservableFlag';
 import type { RecordState } from '../../../stores/recordStore';
 import { createLocalRecords, LOCAL_USER_ID } from '../../support/localRecords';
 import { createTestClock } from '../../support/testClock';

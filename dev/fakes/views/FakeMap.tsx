@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import styled from 'styled-components/native';
+import { Touchable } from '../../../components/buttons/Touchable';
 import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/inputs/Touchable';
 import { Fill } from '../../../components/layout/containers';
 import { getBoundingBox } from '../../../model/common/coordinates';
 import type { MapProps } from '../../../services/device/MapProps';

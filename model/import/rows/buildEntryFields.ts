@@ -1,5 +1,5 @@
-import { UserFacingError } from '../../common/UserFacingError';
 import type { IsoDate } from '../../common/isoDate';
+import { UserFacingError } from '../../common/UserFacingError';
 import {
   moneyEntryFieldsSchema,
   type MoneyEntryFields,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
-import { Button } from '../../../components/inputs/Button';
 import { BrandedScreen } from '../../../components/layout/BrandedScreen';
 import { useLock } from '../../../contexts/LockContext';
 import { useAsyncAction } from '../../../contexts/useAsyncAction';

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { LinkButton } from '../../../components/buttons/LinkButton';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
-import { Button } from '../../../components/inputs/Button';
-import { LinkButton } from '../../../components/inputs/LinkButton';
 import { PasswordField } from '../../../components/inputs/PasswordField';
 import { ActionBar } from '../../../components/layout/ActionBar';
-import {
-  PaddedStack,
-  ScrollContent,
-} from '../../../components/layout/containers';
+import { PaddedStack } from '../../../components/layout/containers';
 import { HeaderPanel } from '../../../components/layout/HeaderPanel';
 import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Body, Caption } from '../../../components/text';
 import { useDraft } from '../../../contexts/editing/useDraft';
 import { useLock } from '../../../contexts/LockContext';

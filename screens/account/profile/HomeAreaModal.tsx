@@ -1,17 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { OutlinedIconButton } from '../../../components/buttons/IconButton';
 import { LoadingList } from '../../../components/feedback/LoadingList';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
-import { Button } from '../../../components/inputs/Button';
-import { OutlinedIconButton } from '../../../components/inputs/IconButton';
 import { TextBox } from '../../../components/inputs/TextBox';
 import { ActionBar } from '../../../components/layout/ActionBar';
-import {
-  Fill,
-  PaddedStack,
-  Row,
-  ScrollContent,
-} from '../../../components/layout/containers';
+import { Fill, PaddedStack, Row } from '../../../components/layout/containers';
 import { ModalScreen } from '../../../components/layout/ModalScreen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useServices } from '../../../contexts/AppContext';
 import { useAreaApi } from '../../../contexts/useAreaApi';

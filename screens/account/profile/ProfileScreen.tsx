@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/inputs/Button';
-import { ActionBar } from '../../../components/layout/ActionBar';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
+import { SaveBar } from '../../../components/layout/SaveBar';
 import { Caption } from '../../../components/text';
 import { PayHandleFields } from '../../payouts/PayHandleFields';
 import { ProfileFields } from './ProfileFields';
@@ -13,15 +12,7 @@ export function ProfileScreen(): ReactElement {
     <EditorScreen
       title="Profile"
       hasErrors={editor.hasErrors}
-      footer={
-        <ActionBar>
-          <Button
-            label="Save"
-            variant="primary"
-            onPress={editor.saveAndLeave}
-          />
-        </ActionBar>
-      }
+      footer={<SaveBar onSave={editor.saveAndLeave} />}
     >
       <ProfileFields editor={editor} />
       <PayHandleFields {...editor.bindField('payHandles')} />

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/inputs/Button';
-import { IconButton } from '../../../components/inputs/IconButton';
+import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { ActionBar } from '../../../components/layout/ActionBar';
-import {
-  PaddedStack,
-  ScrollContent,
-} from '../../../components/layout/containers';
+import { PaddedStack } from '../../../components/layout/containers';
 import { HeaderPanel } from '../../../components/layout/HeaderPanel';
 import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Caption } from '../../../components/text';
 import { useSession } from '../../../contexts/AppContext';
 import { ProfileFields } from './ProfileFields';

@@ -1,7 +1,7 @@
 import { createContext, type ReactElement } from 'react';
 import type { DateData } from 'react-native-calendars';
 import styled from 'styled-components/native';
-import { Touchable } from '../../../components/inputs/Touchable';
+import { Touchable } from '../../../components/buttons/Touchable';
 import { Body } from '../../../components/text';
 import { useRequiredContext } from '../../../contexts/useRequiredContext';
 import { describeCalendarDay } from '../../../formatters/calendar';

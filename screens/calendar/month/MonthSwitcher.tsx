@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import type { ReactElement } from 'react';
-import { OutlinedIconButton } from '../../../components/inputs/IconButton';
+import { OutlinedIconButton } from '../../../components/buttons/IconButton';
 import { Fill, Row } from '../../../components/layout/containers';
 import { Figure } from '../../../components/text';
 import { formatMonth } from '../../../formatters/dates';

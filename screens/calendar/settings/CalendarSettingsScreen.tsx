@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import {
-  PaddedStack,
-  ScrollContent,
-} from '../../../components/layout/containers';
+import { PaddedStack } from '../../../components/layout/containers';
 import { HeaderPanel } from '../../../components/layout/HeaderPanel';
 import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { CalendarSyncSection } from './CalendarSyncSection';
 import { ReminderSection } from './ReminderSection';
 

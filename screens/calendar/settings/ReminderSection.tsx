@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
-import { Button } from '../../../components/inputs/Button';
 import { Stack } from '../../../components/layout/containers';
 import { Caption, Label } from '../../../components/text';
 import {

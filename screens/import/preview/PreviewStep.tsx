@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { LinkButton } from '../../../components/buttons/LinkButton';
 import { FigureRow } from '../../../components/feedback/LabeledValue';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
-import { Button } from '../../../components/inputs/Button';
-import { LinkButton } from '../../../components/inputs/LinkButton';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Caption } from '../../../components/text';

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { FigureRow } from '../../../components/feedback/LabeledValue';
 import { MissingRecordScreen } from '../../../components/feedback/MissingRecordScreen';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
-import { Button } from '../../../components/inputs/Button';
-import { IconButton } from '../../../components/inputs/IconButton';
 import { ActionBar } from '../../../components/layout/ActionBar';
-import {
-  PaddedStack,
-  ScrollContent,
-} from '../../../components/layout/containers';
+import { PaddedStack } from '../../../components/layout/containers';
 import { HeaderPanel } from '../../../components/layout/HeaderPanel';
 import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Body } from '../../../components/text';
 import { formatShortDate } from '../../../formatters/dates';
 import { formatInvoiceTitle } from '../../../formatters/invoices';

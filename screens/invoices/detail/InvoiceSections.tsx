@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { LinkButton } from '../../../components/inputs/LinkButton';
+import { LinkButton } from '../../../components/buttons/LinkButton';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { SectionNote } from '../../../components/layout/SectionNote';
 import { ListRow } from '../../../components/lists/ListRow';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import { DateTimeSheet } from '../../../components/inputs/DateTimeSheet';
 import { useTables } from '../../../contexts/AccountContext';
 import { useToday } from '../../../contexts/useNow';

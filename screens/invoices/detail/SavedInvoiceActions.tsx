@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import { useServices } from '../../../contexts/AppContext';
 import { useSaveChanges } from '../../../contexts/useSaveChanges';
 import type { Invoice } from '../../../model/invoices/invoice';

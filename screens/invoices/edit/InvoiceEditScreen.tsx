@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { LabeledValue } from '../../../components/feedback/LabeledValue';
 import { MissingRecordScreen } from '../../../components/feedback/MissingRecordScreen';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
-import { Button } from '../../../components/inputs/Button';
 import { DateInput } from '../../../components/inputs/DateInput';
 import {
   MultilineTextField,
   TextField,
 } from '../../../components/inputs/TextField';
-import { ActionBar } from '../../../components/layout/ActionBar';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
+import { SaveBar } from '../../../components/layout/SaveBar';
 import { useTables } from '../../../contexts/AccountContext';
 import { useRecordEditor } from '../../../contexts/editing/useRecordEditor';
 import { useToday } from '../../../contexts/useNow';
@@ -41,15 +40,7 @@ function InvoiceForm({ show, invoiceId }: Props): ReactElement {
     <EditorScreen
       title="Edit Invoice"
       hasErrors={editor.hasErrors}
-      footer={
-        <ActionBar>
-          <Button
-            label="Save"
-            variant="primary"
-            onPress={editor.saveAndLeave}
-          />
-        </ActionBar>
-      }
+      footer={<SaveBar onSave={editor.saveAndLeave} />}
     >
       {editor.values.status === 'sent' && (
         <StatusMessage

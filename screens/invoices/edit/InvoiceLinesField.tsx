@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/inputs/Button';
-import { LinkButton } from '../../../components/inputs/LinkButton';
+import { Button } from '../../../components/buttons/Button';
+import { LinkButton } from '../../../components/buttons/LinkButton';
 import { AmountField } from '../../../components/inputs/NumberField';
 import { TextField } from '../../../components/inputs/TextField';
 import { Columns } from '../../../components/layout/Columns';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import type { RosterKey } from '../../../contexts/lineup/useRoster';
 
 export function AddPlayerButton({

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { IconButton } from '../../../components/inputs/IconButton';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { Fill } from '../../../components/layout/containers';
 import { ListRow } from '../../../components/lists/ListRow';
 import { describeCandidate } from '../../../formatters/lineup';

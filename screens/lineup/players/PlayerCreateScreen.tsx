@@ -10,11 +10,11 @@ import { useDraft } from '../../../contexts/editing/useDraft';
 import { useRoster } from '../../../contexts/lineup/useRoster';
 import { joinDetails } from '../../../formatters/text';
 import { contactFieldsSchema } from '../../../model/directory/contact';
-import { getContactPlayer, isSamePlayer } from '../../../model/lineup/player';
 import {
   createContactFinder,
   type ContactDetails,
 } from '../../../model/directory/createContactFinder';
+import { getContactPlayer, isSamePlayer } from '../../../model/lineup/player';
 import { resolveContact } from '../../../model/lineup/resolveContact';
 import {
   DEFAULT_TERMS,

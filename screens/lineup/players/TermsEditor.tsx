@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { z } from 'zod';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
 import { useDiscardGuard } from '../../../contexts/editing/useDiscardGuard';

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { z } from 'zod';
+import { Button } from '../../../components/buttons/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { MissingRecordScreen } from '../../../components/feedback/MissingRecordScreen';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
-import { Button } from '../../../components/inputs/Button';
 import { OptionField } from '../../../components/inputs/OptionGrid';
 import { HeaderPanel } from '../../../components/layout/HeaderPanel';
 import { Screen } from '../../../components/layout/Screen';

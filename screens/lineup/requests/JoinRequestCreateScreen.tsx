@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { DateInput } from '../../../components/inputs/DateInput';
 import { TextField } from '../../../components/inputs/TextField';

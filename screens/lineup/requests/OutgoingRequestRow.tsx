@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import { ExpandableRow } from '../../../components/lists/ExpandableRow';
 import { useSaveIfConfirmed } from '../../../contexts/lineup/useSaveIfConfirmed';
 import { describeJoinRequest } from '../../../formatters/lineup';

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { MissingRecordScreen } from '../../../components/feedback/MissingRecordScreen';
 import { LabeledValue } from '../../../components/feedback/LabeledValue';
-import { Button } from '../../../components/inputs/Button';
+import { MissingRecordScreen } from '../../../components/feedback/MissingRecordScreen';
 import { MilesField } from '../../../components/inputs/MilesField';
 import { AmountField } from '../../../components/inputs/NumberField';
-import { ActionBar } from '../../../components/layout/ActionBar';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
+import { SaveBar } from '../../../components/layout/SaveBar';
 import {
   useAccount,
   useRecord,
@@ -70,11 +69,7 @@ function AfterShowForm({ show }: { show: Show }): ReactElement {
     <EditorScreen
       title="After the Show"
       hasErrors={draft.hasErrors}
-      footer={
-        <ActionBar>
-          <Button label="Save" variant="primary" onPress={saveAndLeave} />
-        </ActionBar>
-      }
+      footer={<SaveBar onSave={saveAndLeave} />}
     >
       <LabeledValue
         label={formatFullDate(show.date)}

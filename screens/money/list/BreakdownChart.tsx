@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { LinkButton } from '../../../components/inputs/LinkButton';
+import { LinkButton } from '../../../components/buttons/LinkButton';
 import {
   buildOptions,
   OptionGrid,

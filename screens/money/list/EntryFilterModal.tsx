@@ -1,15 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import {
   buildOptions,
   OptionField,
 } from '../../../components/inputs/OptionGrid';
 import { ActionBar } from '../../../components/layout/ActionBar';
-import {
-  PaddedStack,
-  ScrollContent,
-} from '../../../components/layout/containers';
+import { PaddedStack } from '../../../components/layout/containers';
 import { ModalScreen } from '../../../components/layout/ModalScreen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { useTable } from '../../../contexts/AccountContext';
 import { useToday } from '../../../contexts/useNow';
 import { CATEGORY_LABELS, KIND_LABELS } from '../../../formatters/categories';

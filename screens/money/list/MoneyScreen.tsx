@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import {
   IconButton,
   OutlinedIconButton,
-} from '../../../components/inputs/IconButton';
+} from '../../../components/buttons/IconButton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { HeaderPanel } from '../../../components/layout/HeaderPanel';
 import { Screen } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/ListToolbar';

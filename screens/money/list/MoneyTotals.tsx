@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
+import { LinkButton } from '../../../components/buttons/LinkButton';
 import { FigureRow } from '../../../components/feedback/LabeledValue';
-import { LinkButton } from '../../../components/inputs/LinkButton';
 import { Fill, Row } from '../../../components/layout/containers';
 import { Caption } from '../../../components/text';
 import { CATEGORY_LABELS, KIND_LABELS } from '../../../formatters/categories';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { LinkButton } from '../../../components/buttons/LinkButton';
 import { LabeledValue } from '../../../components/feedback/LabeledValue';
-import { LinkButton } from '../../../components/inputs/LinkButton';
 import { Fill, Row } from '../../../components/layout/containers';
 import { useServices } from '../../../contexts/AppContext';
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { ButtonVariant } from '../../../components/inputs/Button';
+import type { ButtonVariant } from '../../../components/buttons/Button';
 import {
   buildOptions,
   OptionField,

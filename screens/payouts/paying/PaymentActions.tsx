@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
-import { Button } from '../../../components/inputs/Button';
 import { Columns } from '../../../components/layout/Columns';
 import { Stack } from '../../../components/layout/containers';
 import { Caption } from '../../../components/text';

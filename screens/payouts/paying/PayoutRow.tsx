@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import { ExpandableRow } from '../../../components/lists/ExpandableRow';
 import { Body } from '../../../components/text';
 import { useAccount, useRecord } from '../../../contexts/AccountContext';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ExpandableRow } from '../../../components/lists/ExpandableRow';
 import { Stack } from '../../../components/layout/containers';
+import { ExpandableRow } from '../../../components/lists/ExpandableRow';
 import { Body } from '../../../components/text';
 import { useAccount, useTables } from '../../../contexts/AccountContext';
 import { useToday } from '../../../contexts/useNow';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { useAccount, useTable } from '../../../contexts/AccountContext';
 import type { Show } from '../../../model/shows/show';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import { Columns } from '../../../components/layout/Columns';
 import { PaddedStack } from '../../../components/layout/containers';
 import { useServices } from '../../../contexts/AppContext';

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { PaddedStack } from '../../../components/layout/containers';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
+import { SaveBar } from '../../../components/layout/SaveBar';
 import { ConflictWarnings } from '../../../components/shows/ConflictWarnings';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useServices } from '../../../contexts/AppContext';
@@ -69,13 +70,7 @@ export function ShowEditScreen({
         </ActionBar>
       </>
     ) : (
-      <ActionBar>
-        <Button
-          label="Save"
-          variant="primary"
-          onPress={saveUnlessConflicting}
-        />
-      </ActionBar>
+      <SaveBar onSave={saveUnlessConflicting} />
     );
 
   return (

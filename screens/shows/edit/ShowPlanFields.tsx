@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { FieldFrame } from '../../../components/inputs/FieldFrame';
-import { IconButton } from '../../../components/inputs/IconButton';
 import { Fill, Row } from '../../../components/layout/containers';
 import { Caption, RowTitle } from '../../../components/text';
 import { formatClockTime } from '../../../formatters/dates';

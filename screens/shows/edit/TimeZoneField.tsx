@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
-import { Button } from '../../../components/inputs/Button';
+import { Button } from '../../../components/buttons/Button';
 import { PickerField } from '../../../components/inputs/PickerField';
 import { BottomSheet } from '../../../components/layout/BottomSheet';
 import { useServices } from '../../../contexts/AppContext';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
 import { MissingRecordScreen } from '../../../components/feedback/MissingRecordScreen';
-import { Button } from '../../../components/inputs/Button';
 import { DateInput } from '../../../components/inputs/DateInput';
 import {
   buildOptions,

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { buildDelete } from '../../../model/sync/change';
 import type { EditableType, RecordMap } from '../../../model/sync/recordTypes';
 import { applyMutation } from '../../sync/applyMutation';
