@@ -1,7 +1,12 @@
+const { availableParallelism } = require('node:os');
+
 const RENDERED_TEST_DIRECTORIES = 'acceptance|components|platform|screens';
 
 module.exports = {
   testTimeout: 120_000,
+  // Each worker opens its own connection pools, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(Math.max(availableParallelism() - 1, 2), 4),
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       displayName: 'app',

@@ -13,7 +13,8 @@ jest.mock(
 setUpTests();
 // Reanimated warns of each dependency array in react-native-draggable-flatlist, which it ignores.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
-configure({ asyncUtilTimeout: 20_000 });
+// With a cold cache, the first render also waits for Babel to transform React Native's lazy modules.
+configure({ asyncUtilTimeout: 45_000 });
 
 // The real server updates the app at any time, not only inside act().
 beforeEach(() => {
