@@ -1,11 +1,11 @@
-import { playShow } from '../support/bookedBand';
+import { createCompletedShow } from '../support/payouts';
 import { renderSignedInApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
 test('check 9: marking a payout paid lowers what the leader owes and gives the side player income', async () => {
-  const { priya, dana } = await playShow(server);
+  const { priya, dana } = await createCompletedShow(server);
   const danaApp = await renderSignedInApp(server, dana);
   await danaApp.findByLabelText('Owed to you, $250.00');
   await danaApp.pressControl('Money tab');

@@ -1,5 +1,5 @@
+import { buildExpense, buildIncome } from '../support/changes';
 import { renderSignedInApp } from '../support/renderApp';
-import { buildExpense, buildIncome } from '../support/taxYear';
 import { setUpTestServer } from '../support/testServer';
 import { signUpUser } from '../support/testUser';
 

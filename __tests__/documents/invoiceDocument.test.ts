@@ -1,9 +1,12 @@
 import { renderInvoiceDocument } from '../../documents/invoiceDocument';
 import { calculateInvoiceTotals } from '../../model/invoices/calculateInvoiceTotals';
 import { DEFAULT_INVOICE_SETTINGS } from '../../model/invoices/invoiceSettings';
-import { buildNewEntry, buildNewShow } from '../support/changes';
+import {
+  buildNewEntry,
+  buildNewInvoice,
+  buildNewShow,
+} from '../support/changes';
 import { extractHtmlText } from '../support/htmlText';
-import { buildNewInvoice } from '../support/invoices';
 import { createLocalRecords, LOCAL_USER_ID } from '../support/localRecords';
 
 /** Returns the text of a $600 invoice with a $200 deposit. */

@@ -2,12 +2,9 @@ import Papa from 'papaparse';
 import { buildEntriesCsv } from '../../documents/entriesCsv';
 import { renderTaxReport } from '../../documents/taxReport/renderTaxReport';
 import type { Change } from '../../model/sync/change';
-import { readReportTable } from '../support/taxReport';
-import {
-  buildExpense,
-  buildIncome,
-  summarizeChanges,
-} from '../support/taxYear';
+import { buildExpense, buildIncome } from '../support/changes';
+import { readReportTable } from '../support/htmlText';
+import { summarizeChanges } from '../support/taxYear';
 
 function buildCsv(...changes: Change[]) {
   return buildEntriesCsv(summarizeChanges(2026, ...changes).entries);

@@ -5,7 +5,7 @@ import type { ShowFields } from '../../model/shows/show';
 import { buildUpsert } from '../../model/sync/change';
 import { buildNewShow } from './changes';
 import type { TestServer } from './testServer';
-import { signUpUser, type TestUser } from './testUser';
+import { signUpUser } from './testUser';
 
 interface Overrides {
   show?: Partial<ShowFields>;
@@ -55,20 +55,4 @@ export async function createInvitationLink(
   });
   const url: string = data.url;
   return { ...slot, url, code: url.slice(url.lastIndexOf('/') + 1) };
-}
-
-export function listMailsTo(server: TestServer, email: string) {
-  return server.mailer.sentMails.filter(mail => mail.to === email);
-}
-
-/** Returns the code in the latest mail to `email`. */
-export function readEmailCode(server: TestServer, email: string) {
-  return /\d{6}/.exec(listMailsTo(server, email).at(-1)!.text)![0];
-}
-
-export async function verifyEmail(server: TestServer, user: TestUser) {
-  await user.http.post('/email-verification/request');
-  await user.http.post('/email-verification/confirm', {
-    code: readEmailCode(server, user.email),
-  });
 }

@@ -1,4 +1,4 @@
-import { listMailsTo, readEmailCode } from './invitations';
+import { listMailsTo, readEmailCode } from './mail';
 import type { RenderedApp } from './renderApp';
 import type { TestServer } from './testServer';
 import { waitUntil } from './waitUntil';

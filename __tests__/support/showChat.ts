@@ -4,6 +4,7 @@ import { getSetlistEntryId } from '../../model/songs/setlistEntry';
 import { buildUpsert } from '../../model/sync/change';
 import { sendMessage } from '../../server/chats/sendMessage';
 import { createBookedShow } from './bookedShow';
+import { buildNewSetlist, buildNewSong } from './changes';
 import type { TestServer } from './testServer';
 import type { TestUser } from './testUser';
 
@@ -43,18 +44,9 @@ export async function createShowChat(server: TestServer) {
 
     /** Makes `titles` the setlist, and returns the ids of its entries. */
     async saveSetlist(...titles: string[]) {
-      const songs = titles.map(title =>
-        buildUpsert('song', randomUUID(), { title }),
-      );
-      const entries = songs.map(({ recordId: songId }, order) =>
-        buildUpsert('setlistEntry', getSetlistEntryId(showId, songId), {
-          showId,
-          songId,
-          order,
-        }),
-      );
-      await priya.saveChanges(...songs, ...entries);
-      return entries.map(entry => entry.recordId);
+      const songs = titles.map(title => buildNewSong(title));
+      await priya.saveChanges(...buildNewSetlist(showId, songs));
+      return songs.map(song => getSetlistEntryId(showId, song.recordId));
     },
 
     removeDana: () =>

@@ -39,7 +39,7 @@ const NO_FILTERS = {
 
 /** Model-labelled. The rules were tuned on these, so they detect regressions and do not measure accuracy. */
 const LABELLED_QUESTIONS = readFileSync(
-  path.join(__dirname, 'questions.jsonl'),
+  path.join(__dirname, 'modelLabelledQuestions.jsonl'),
   'utf8',
 )
   .trim()

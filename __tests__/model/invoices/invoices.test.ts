@@ -2,8 +2,11 @@ import { buildInvoiceDraft } from '../../../model/invoices/buildInvoiceDraft';
 import { buildInvoicePaidChanges } from '../../../model/invoices/buildInvoicePaidChanges';
 import { listInvoiceSummaries } from '../../../model/invoices/invoiceSummaries';
 import { buildUpsert } from '../../../model/sync/change';
-import { buildNewEntry, buildNewShow } from '../../support/changes';
-import { buildNewInvoice } from '../../support/invoices';
+import {
+  buildNewEntry,
+  buildNewInvoice,
+  buildNewShow,
+} from '../../support/changes';
 import { createLocalRecords } from '../../support/localRecords';
 
 function buildDraftForShow(showFields = {}, today = '2027-01-08') {

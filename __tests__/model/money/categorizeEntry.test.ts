@@ -1,7 +1,7 @@
 import { categorizeEntry } from '../../../model/money/categorizeEntry';
 import { createCategorySuggester } from '../../../model/money/categorySuggester';
 import { CATEGORIES_BY_KIND } from '../../../model/money/moneyEntry';
-import NOTES_BY_CATEGORY from './labelledNotes.json';
+import NOTES_BY_CATEGORY from './modelLabelledNotes.json';
 
 test.each([
   ['matches whole words', 'expense', 'stamps', 'supplies'],

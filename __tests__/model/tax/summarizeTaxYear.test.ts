@@ -11,14 +11,14 @@ import {
 } from '../../../model/tax/summarizeTaxYear';
 import { selectTaxRecords } from '../../../model/tax/taxRecords';
 import { getTaxSettingsId } from '../../../model/tax/taxSettings';
-import { buildNewShow } from '../../support/changes';
-import { createLocalRecords, LOCAL_USER_ID } from '../../support/localRecords';
 import {
   buildExpense,
   buildIncome,
+  buildNewShow,
   buildTaxPayment,
-  summarizeChanges,
-} from '../../support/taxYear';
+} from '../../support/changes';
+import { createLocalRecords, LOCAL_USER_ID } from '../../support/localRecords';
+import { summarizeChanges } from '../../support/taxYear';
 
 const FIRST_PERIOD_PROFIT = buildIncome(10_000_00, '2026-02-01');
 const SECOND_PERIOD_LOSS = buildExpense(10_000_00, '2026-05-01');

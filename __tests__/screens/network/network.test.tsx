@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { readEmailCode } from '../../support/invitations';
+import { readEmailCode } from '../../support/mail';
 import { buildBlock, buildRequest, connectUsers } from '../../support/network';
 import { renderSignedInApp } from '../../support/renderApp';
 import { setUpTestServer } from '../../support/testServer';

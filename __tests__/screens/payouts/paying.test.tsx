@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import {
-  bookBand,
+  createPayoutShow,
   payOwedPayouts,
-  playShow,
+  createCompletedShow,
   pullNetCents,
-} from '../../support/bookedBand';
+} from '../../support/payouts';
 import { renderSignedInApp } from '../../support/renderApp';
 import { setUpTestServer } from '../../support/testServer';
 
@@ -20,7 +20,7 @@ async function openPayouts(user) {
 
 /** Opens Dana's row in the leader's You Owe list, on the morning after the show. */
 async function openOwedPayout() {
-  const { priya } = await playShow(server);
+  const { priya } = await createCompletedShow(server);
   const app = await renderSignedInApp(server, priya);
   await app.pressControl(/^You owe, /);
   await app.pressControl(/^Dana, Owed/);
@@ -116,7 +116,7 @@ test('a payment cannot be dated in the future', async () => {
 });
 
 test('the whole band can be paid offline before the show completes', async () => {
-  const { priya, marcus } = await bookBand(server);
+  const { priya, marcus } = await createPayoutShow(server);
   const app = await openPayouts(priya);
   app.services.isOnline.setValue(false);
 
@@ -129,7 +129,7 @@ test('the whole band can be paid offline before the show completes', async () =>
 });
 
 test('an undone payment is owed again', async () => {
-  const { priya } = await playShow(server);
+  const { priya } = await createCompletedShow(server);
   await payOwedPayouts(server, priya);
   const app = await renderSignedInApp(server, priya);
   await app.pressControl('You owe, $0.00');
@@ -142,7 +142,7 @@ test('an undone payment is owed again', async () => {
 });
 
 test('a payee sees only their own payout, and cannot mark it paid', async () => {
-  const { marcus } = await bookBand(server, { paymentRole: 'payer' });
+  const { marcus } = await createPayoutShow(server, { paymentRole: 'payer' });
 
   const app = await openPayouts(marcus);
 
@@ -153,7 +153,7 @@ test('a payee sees only their own payout, and cannot mark it paid', async () => 
 });
 
 test('a payer has only the other players left to pay', async () => {
-  const { dana } = await bookBand(server, { paymentRole: 'payer' });
+  const { dana } = await createPayoutShow(server, { paymentRole: 'payer' });
 
   const app = await openPayouts(dana);
 

@@ -2,8 +2,12 @@ import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { getFeeEntryId } from '../../../model/settlement/generatedIds';
 import { buildUpsert } from '../../../model/sync/change';
-import { bookBand, playShow, pullNetCents } from '../../support/bookedBand';
 import { buildNewEntry } from '../../support/changes';
+import {
+  createPayoutShow,
+  createCompletedShow,
+  pullNetCents,
+} from '../../support/payouts';
 import { renderSignedInApp } from '../../support/renderApp';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';
@@ -19,7 +23,7 @@ async function renderWithUnpaidLesson() {
 }
 
 test('a deposit is recorded as income of its show', async () => {
-  const { priya } = await bookBand(server);
+  const { priya } = await createPayoutShow(server);
   const app = await renderSignedInApp(server, priya);
   await app.pressControl(/^Blue Room/);
 
@@ -33,7 +37,7 @@ test('a deposit is recorded as income of its show', async () => {
 });
 
 test('"Not paid yet" makes a completed show’s fee owed', async () => {
-  const { priya } = await playShow(server);
+  const { priya } = await createCompletedShow(server);
   const app = await renderSignedInApp(server, priya);
   await app.pressControl(/^You owe, /);
   await app.pressControl(/^Dana, /);
@@ -49,7 +53,7 @@ test('"Not paid yet" makes a completed show’s fee owed', async () => {
 });
 
 test('a fee marked paid from its show becomes income on the paid date', async () => {
-  const { priya, showId } = await playShow(server);
+  const { priya, showId } = await createCompletedShow(server);
   await priya.saveChanges(
     buildUpsert('moneyEntry', getFeeEntryId(showId), {
       isAwaitingPayment: true,
@@ -93,7 +97,7 @@ test('turning off "Not paid yet" in the entry editor dates the income today', as
 });
 
 test('marking an invoiced fee paid in the entry editor marks the invoice paid', async () => {
-  const { priya, showId } = await playShow(server);
+  const { priya, showId } = await createCompletedShow(server);
   await priya.saveChanges(
     buildUpsert('invoice', randomUUID(), {
       showId,
@@ -117,7 +121,9 @@ test('marking an invoiced fee paid in the entry editor marks the invoice paid', 
 });
 
 test('a member paid by the venue gets income by marking it received', async () => {
-  const { dana } = await playShow(server, { paymentRole: 'paidByVenue' });
+  const { dana } = await createCompletedShow(server, {
+    paymentRole: 'paidByVenue',
+  });
   const app = await renderSignedInApp(server, dana);
   await app.pressControl('Owed to you, $250.00');
   await app.pressControl(/^Blue Room, Owed/);

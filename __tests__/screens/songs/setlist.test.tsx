@@ -1,8 +1,12 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { sortSetlistEntries } from '../../../model/songs/setlistEntry';
-import { buildInvitation, buildNewShow } from '../../support/changes';
+import {
+  buildInvitation,
+  buildNewSetlist,
+  buildNewShow,
+  buildNewSong,
+} from '../../support/changes';
 import { renderSignedInApp } from '../../support/renderApp';
-import { buildNewSetlist, buildNewSong } from '../../support/showPlanChanges';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';
 

@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
+import { buildNewSong } from '../../support/changes';
 import { renderSignedInApp } from '../../support/renderApp';
-import { buildNewSong } from '../../support/showPlanChanges';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';
 

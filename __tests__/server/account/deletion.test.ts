@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { buildDelete, buildUpsert } from '../../../model/sync/change';
-import {
-  bookBand,
-  payOwedPayouts,
-  playShow,
-  pullNetCents,
-} from '../../support/bookedBand';
 import { buildNewEntry } from '../../support/changes';
-import { createInvitationLink, verifyEmail } from '../../support/invitations';
+import { createInvitationLink } from '../../support/invitations';
+import { verifyEmail } from '../../support/mail';
 import { buildBlock } from '../../support/network';
+import {
+  createPayoutShow,
+  payOwedPayouts,
+  createCompletedShow,
+  pullNetCents,
+} from '../../support/payouts';
 import { setUpTestServer } from '../../support/testServer';
 import { connectSocket } from '../../support/testSocket';
 import {
@@ -98,7 +99,7 @@ test('deletion closes the account’s sockets', async () => {
 
 describe('when a leader deletes their account', () => {
   test('a paid player’s entries are unchanged', async () => {
-    const { priya, dana } = await playShow(server);
+    const { priya, dana } = await createCompletedShow(server);
     await payOwedPayouts(server, priya);
     const entries = await dana.pullRecords('moneyEntry');
 
@@ -109,7 +110,7 @@ describe('when a leader deletes their account', () => {
   });
 
   test('a player sees the show as cancelled', async () => {
-    const { priya, dana } = await bookBand(server);
+    const { priya, dana } = await createPayoutShow(server);
 
     await deleteUser(priya);
 
@@ -119,7 +120,7 @@ describe('when a leader deletes their account', () => {
   });
 
   test('a player is told of a coming show’s cancellation', async () => {
-    const { priya, dana } = await bookBand(server);
+    const { priya, dana } = await createPayoutShow(server);
 
     await deleteUser(priya);
 
@@ -129,7 +130,7 @@ describe('when a leader deletes their account', () => {
   });
 
   test('a show that was played and paid sends no notification', async () => {
-    const { priya, dana } = await playShow(server);
+    const { priya, dana } = await createCompletedShow(server);
     await payOwedPayouts(server, priya);
 
     await deleteUser(priya);
@@ -138,7 +139,7 @@ describe('when a leader deletes their account', () => {
   });
 
   test('a show that was deleted earlier loses the leader’s name too', async () => {
-    const { priya, dana, showId } = await bookBand(server);
+    const { priya, dana, showId } = await createPayoutShow(server);
     await priya.saveChanges(buildDelete('show', showId));
 
     await deleteUser(priya);
@@ -147,7 +148,7 @@ describe('when a leader deletes their account', () => {
   });
 
   test('a player’s offline entry for the show still syncs', async () => {
-    const { priya, dana, showId } = await playShow(server);
+    const { priya, dana, showId } = await createCompletedShow(server);
 
     await deleteUser(priya);
 
@@ -157,7 +158,7 @@ describe('when a leader deletes their account', () => {
 
 describe('when a player deletes their account', () => {
   test('the leader’s entries are unchanged', async () => {
-    const { priya, dana } = await playShow(server);
+    const { priya, dana } = await createCompletedShow(server);
     await payOwedPayouts(server, priya);
     const entries = await priya.pullRecords('moneyEntry');
 
@@ -168,7 +169,7 @@ describe('when a player deletes their account', () => {
   });
 
   test('their paid payout stays paid', async () => {
-    const { priya, dana } = await playShow(server);
+    const { priya, dana } = await createCompletedShow(server);
     await payOwedPayouts(server, priya);
 
     await deleteUser(dana);
@@ -183,7 +184,7 @@ describe('when a player deletes their account', () => {
   });
 
   test('the leader can still record the pay that they were owed', async () => {
-    const { priya, dana } = await playShow(server);
+    const { priya, dana } = await createCompletedShow(server);
     await deleteUser(dana);
 
     await payOwedPayouts(server, priya);
@@ -192,7 +193,7 @@ describe('when a player deletes their account', () => {
   });
 
   test('a player whom they paid as the payer keeps the income', async () => {
-    const { priya, dana, marcus } = await playShow(server, {
+    const { priya, dana, marcus } = await createCompletedShow(server, {
       paymentRole: 'payer',
     });
     await payOwedPayouts(server, priya);
@@ -206,7 +207,7 @@ describe('when a player deletes their account', () => {
   });
 
   test('the leader of a coming show is told that they dropped out', async () => {
-    const { priya, dana } = await bookBand(server);
+    const { priya, dana } = await createPayoutShow(server);
 
     await deleteUser(dana);
 
@@ -216,7 +217,7 @@ describe('when a player deletes their account', () => {
   });
 
   test('an earlier name of theirs leaves the leader’s notifications', async () => {
-    const { priya, dana } = await bookBand(server);
+    const { priya, dana } = await createPayoutShow(server);
     await dana.saveChanges(buildUpsert('user', dana.userId, { name: 'DW' }));
 
     await deleteUser(dana);
@@ -225,7 +226,7 @@ describe('when a player deletes their account', () => {
   });
 
   test('a block of them is removed', async () => {
-    const { priya, dana } = await bookBand(server);
+    const { priya, dana } = await createPayoutShow(server);
     await priya.saveChanges(buildBlock(priya, dana));
 
     await deleteUser(dana);
@@ -234,7 +235,7 @@ describe('when a player deletes their account', () => {
   });
 
   test('the leader’s own contact for them is unlinked', async () => {
-    const { priya, dana } = await bookBand(server);
+    const { priya, dana } = await createPayoutShow(server);
     await verifyEmail(server, dana);
     await priya.saveChanges(
       buildUpsert('contact', randomUUID(), {

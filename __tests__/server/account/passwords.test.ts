@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { listMailsTo, readEmailCode } from '../../support/invitations';
+import { listMailsTo, readEmailCode } from '../../support/mail';
 import { setUpTestServer } from '../../support/testServer';
 import { connectSocket } from '../../support/testSocket';
 import {

@@ -17,8 +17,12 @@ import { buildUpsert } from '../../../model/sync/change';
 import type { RecordTables } from '../../../model/sync/RecordTable';
 import { summarizeTaxYear } from '../../../model/tax/summarizeTaxYear';
 import { selectTaxRecords } from '../../../model/tax/taxRecords';
-import { buildNewShow, buildNewVenue } from '../../support/changes';
-import { buildExpense, buildIncome } from '../../support/taxYear';
+import {
+  buildExpense,
+  buildIncome,
+  buildNewShow,
+  buildNewVenue,
+} from '../../support/changes';
 import { TEST_TIME_ZONE } from '../../support/testClock';
 import { openSyncedDevice } from '../../support/testDevice';
 import { setUpTestServer } from '../../support/testServer';

@@ -1,6 +1,6 @@
 import { buildDelete, buildUpsert } from '../../../model/sync/change';
 import { createBookedShow } from '../../support/bookedShow';
-import { buildIncome } from '../../support/taxYear';
+import { buildIncome } from '../../support/changes';
 import { setUpTestServer } from '../../support/testServer';
 import {
   createHttpClient,

@@ -4,8 +4,8 @@ import { completeDueShows } from '../../../server/shows/completeDueShows';
 import {
   createContactSlot,
   createInvitationLink,
-  listMailsTo,
 } from '../../support/invitations';
+import { listMailsTo } from '../../support/mail';
 import { buildBlock } from '../../support/network';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser, type TestUser } from '../../support/testUser';

@@ -4,8 +4,7 @@ import { buildDelete, buildUpsert } from '../../../model/sync/change';
 import { createApiClient } from '../../../services/api/ApiClient';
 import { allocateInvoiceNumber } from '../../../services/invoices/allocateInvoiceNumber';
 import { createMemoryStorage } from '../../../services/storage/memoryStorage';
-import { buildNewShow } from '../../support/changes';
-import { buildNewInvoice } from '../../support/invoices';
+import { buildNewInvoice, buildNewShow } from '../../support/changes';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser, type TestUser } from '../../support/testUser';
 

@@ -1,9 +1,6 @@
 import { buildUpsert } from '../../../model/sync/change';
-import {
-  createContactSlot,
-  readEmailCode,
-  verifyEmail,
-} from '../../support/invitations';
+import { createContactSlot } from '../../support/invitations';
+import { readEmailCode, verifyEmail } from '../../support/mail';
 import { buildBlock } from '../../support/network';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser, type TestUser } from '../../support/testUser';

@@ -4,8 +4,12 @@ import { buildPayoutPendingChange } from '../../../model/payouts/payoutChanges';
 import { sumOwedToUser } from '../../../model/payouts/receivables';
 import { calculateFeeSplit } from '../../../model/payouts/showPayouts';
 import { getVenuePayEntryId } from '../../../model/settlement/generatedIds';
-import { bookBand, payOwedPayouts, playShow } from '../../support/bookedBand';
 import { buildInvitation, buildNewEntry } from '../../support/changes';
+import {
+  createPayoutShow,
+  payOwedPayouts,
+  createCompletedShow,
+} from '../../support/payouts';
 import { openSyncedDevice } from '../../support/testDevice';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';
@@ -34,7 +38,7 @@ function buildShowIncome(showId, amountCents, fields = {}) {
 }
 
 test('nothing is owed before the show', async () => {
-  const { priya, dana } = await bookBand(server, {
+  const { priya, dana } = await createPayoutShow(server, {
     paymentRole: 'paidByVenue',
   });
 
@@ -43,14 +47,16 @@ test('nothing is owed before the show', async () => {
 });
 
 test('the leader owes the band’s pay once when a player passes it on', async () => {
-  const { priya, dana } = await playShow(server, { paymentRole: 'payer' });
+  const { priya, dana } = await createCompletedShow(server, {
+    paymentRole: 'payer',
+  });
 
   expect(await pullBalance(priya)).toEqual({ owedTo: 0, owedBy: 75_000 });
   expect(await pullBalance(dana)).toEqual({ owedTo: 75_000, owedBy: 50_000 });
 });
 
 test('a pending payout is still owed', async () => {
-  const { priya, dana } = await playShow(server);
+  const { priya, dana } = await createCompletedShow(server);
   const [payout] = await dana.pullRecords('payout');
 
   await priya.saveChanges(buildPayoutPendingChange(payout, 'paypal'));
@@ -67,7 +73,7 @@ test.each([
 ])(
   'a player who recorded %s is owed only the rest',
   async (_name, amountCents, fields, expectedCents) => {
-    const { dana, showId } = await playShow(server);
+    const { dana, showId } = await createCompletedShow(server);
 
     await dana.saveChanges(buildShowIncome(showId, amountCents, fields));
 
@@ -76,7 +82,8 @@ test.each([
 );
 
 test('an advance that a paid payout covered does not reduce a raise', async () => {
-  const { priya, dana, showId, buildSlotEdit } = await playShow(server);
+  const { priya, dana, showId, buildSlotEdit } =
+    await createCompletedShow(server);
   await dana.saveChanges(buildShowIncome(showId, 10_000));
   await payOwedPayouts(server, priya);
 
@@ -86,13 +93,15 @@ test('an advance that a paid payout covered does not reduce a raise', async () =
 });
 
 test('the venue owes a paidByVenue member after the show', async () => {
-  const { dana } = await playShow(server, { paymentRole: 'paidByVenue' });
+  const { dana } = await createCompletedShow(server, {
+    paymentRole: 'paidByVenue',
+  });
 
   expect((await pullBalance(dana)).owedTo).toBe(25_000);
 });
 
 test('venue pay marked received is no longer owed, even when it was short', async () => {
-  const { dana, showId } = await playShow(server, {
+  const { dana, showId } = await createCompletedShow(server, {
     paymentRole: 'paidByVenue',
   });
   const recordId = getVenuePayEntryId(getLineupMemberId(showId, dana.userId));
@@ -103,7 +112,7 @@ test('venue pay marked received is no longer owed, even when it was short', asyn
 });
 
 test('band pay counts what a payer passes on once', async () => {
-  const band = await bookBand(server, { paymentRole: 'payer' });
+  const band = await createPayoutShow(server, { paymentRole: 'payer' });
 
   expect(await pullFeeSplit(band)).toEqual({
     bandPayCents: 75_000,
@@ -112,8 +121,8 @@ test('band pay counts what a payer passes on once', async () => {
 });
 
 test.each([
-  ['includes an invited player before the show', bookBand, 85_000],
-  ['excludes an invited player after the show', playShow, 75_000],
+  ['includes an invited player before the show', createPayoutShow, 85_000],
+  ['excludes an invited player after the show', createCompletedShow, 75_000],
 ])('band pay %s', async (_name, createBand, expectedCents) => {
   const band = await createBand(server);
   const nina = await signUpUser(server, 'Nina');

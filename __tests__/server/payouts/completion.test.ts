@@ -2,12 +2,12 @@ import { buildPayoutPaidChange } from '../../../model/payouts/payoutChanges';
 import { listShowPayouts } from '../../../model/payouts/showPayouts';
 import { buildUpsert } from '../../../model/sync/change';
 import { completeDueShows } from '../../../server/shows/completeDueShows';
+import { buildNewEntry, buildNewShow } from '../../support/changes';
 import {
-  bookBand,
+  createPayoutShow,
   MORNING_AFTER_SHOW,
   runCompletionTimer,
-} from '../../support/bookedBand';
-import { buildNewEntry, buildNewShow } from '../../support/changes';
+} from '../../support/payouts';
 import { openSyncedDevice } from '../../support/testDevice';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';
@@ -40,7 +40,7 @@ const THREE_OWED_PAYOUTS = [
 
 /** Saves edits on the leader's offline device before the show, and syncs them after the timer ran. */
 async function syncEditsAfterCompletion(...editBuilders) {
-  const { priya, showId } = await bookBand(server);
+  const { priya, showId } = await createPayoutShow(server);
   const phone = await openSyncedDevice(server, priya);
   for (const buildEdit of editBuilders) {
     await phone.saveChanges(buildEdit(showId));
@@ -51,7 +51,7 @@ async function syncEditsAfterCompletion(...editBuilders) {
 }
 
 test('completion by two offline devices and the timer at once makes one fee and one payout per member', async () => {
-  const { priya, showId } = await bookBand(server);
+  const { priya, showId } = await createPayoutShow(server);
   const phone = await openSyncedDevice(server, priya);
   const tablet = await openSyncedDevice(server, priya);
   server.clock.setTime('2027-01-15T23:30:00-06:00');
@@ -143,7 +143,7 @@ test.each([
 );
 
 test('a player paid on the night is not owed again on completion', async () => {
-  const { priya, dana, showId } = await bookBand(server);
+  const { priya, dana, showId } = await createPayoutShow(server);
   const phone = await openSyncedDevice(server, priya);
   server.clock.setTime('2027-01-15T22:00:00-06:00');
   const [payout] = listShowPayouts(

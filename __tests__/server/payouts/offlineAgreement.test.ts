@@ -10,8 +10,8 @@ import {
 } from '../../../model/payouts/payoutChanges';
 import { listShowPayouts } from '../../../model/payouts/showPayouts';
 import { buildDelete, buildUpsert } from '../../../model/sync/change';
-import { bookBand, runCompletionTimer } from '../../support/bookedBand';
 import { buildNewEntry } from '../../support/changes';
+import { createPayoutShow, runCompletionTimer } from '../../support/payouts';
 import { openDevice, openSyncedDevice } from '../../support/testDevice';
 import { setUpTestServer } from '../../support/testServer';
 
@@ -135,7 +135,7 @@ test('after random edits before and after the show, a leader’s offline device 
     stepsArbitrary,
     async (stepsBeforeShow, stepsAfterShow) => {
       server.clock.setTime('2027-01-15T12:00:00-06:00');
-      const band = await bookBand(server);
+      const band = await createPayoutShow(server);
       const { priya } = band;
       const firstLaunch = await openSyncedDevice(server, priya);
       await runSteps(firstLaunch, band, stepsBeforeShow);

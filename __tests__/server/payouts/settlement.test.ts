@@ -4,12 +4,12 @@ import {
   buildPayoutPendingChange,
 } from '../../../model/payouts/payoutChanges';
 import { buildDelete, buildUpsert } from '../../../model/sync/change';
+import { buildNewEntry } from '../../support/changes';
 import {
   payOwedPayouts,
-  playShow,
+  createCompletedShow,
   pullNetCents,
-} from '../../support/bookedBand';
-import { buildNewEntry } from '../../support/changes';
+} from '../../support/payouts';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
@@ -43,7 +43,7 @@ describe.each([
   'a paid $1,000 show with three $250 players, where %s,',
   (_name, paymentRole, payerNames) => {
     async function playAndPay() {
-      const band = await playShow(server, { paymentRole });
+      const band = await createCompletedShow(server, { paymentRole });
       for (const name of payerNames) {
         await payOwedPayouts(server, band[name]);
       }
@@ -105,13 +105,13 @@ describe.each([
 );
 
 test('a payer is owed their own pay plus what they pass on', async () => {
-  const { dana } = await playShow(server, { paymentRole: 'payer' });
+  const { dana } = await createCompletedShow(server, { paymentRole: 'payer' });
 
   expect(await pullPay(dana)).toEqual([['owed', 75_000]]);
 });
 
 test('a raise after payment becomes a new amount owed', async () => {
-  const { priya, dana, buildSlotEdit } = await playShow(server);
+  const { priya, dana, buildSlotEdit } = await createCompletedShow(server);
   await payOwedPayouts(server, priya);
 
   await priya.saveChanges(buildSlotEdit(dana, { agreedPayCents: 30_000 }));
@@ -123,7 +123,7 @@ test('a raise after payment becomes a new amount owed', async () => {
 });
 
 test('undoing a payment removes the income and the expense', async () => {
-  const band = await playShow(server);
+  const band = await createCompletedShow(server);
   await payOwedPayouts(server, band.priya);
   const [payout] = await band.dana.pullRecords('payout');
 
@@ -133,7 +133,7 @@ test('undoing a payment removes the income and the expense', async () => {
 });
 
 test('a payment that is undone and made again counts once', async () => {
-  const band = await playShow(server);
+  const band = await createCompletedShow(server);
   await payOwedPayouts(server, band.priya);
   const [payout] = await band.dana.pullRecords('payout');
   await band.priya.saveChanges(buildPayoutOwedChange(payout));
@@ -144,7 +144,7 @@ test('a payment that is undone and made again counts once', async () => {
 });
 
 test('undoing a payment after a raise leaves one amount owed', async () => {
-  const { priya, dana, buildSlotEdit } = await playShow(server);
+  const { priya, dana, buildSlotEdit } = await createCompletedShow(server);
   await payOwedPayouts(server, priya);
   const [payout] = await dana.pullRecords('payout');
   await priya.saveChanges(buildSlotEdit(dana, { agreedPayCents: 30_000 }));
@@ -155,7 +155,7 @@ test('undoing a payment after a raise leaves one amount owed', async () => {
 });
 
 test('a payment keeps its displayed amount when another device raised the pay', async () => {
-  const { priya, dana, buildSlotEdit } = await playShow(server);
+  const { priya, dana, buildSlotEdit } = await createCompletedShow(server);
   const [payout] = await dana.pullRecords('payout');
   await priya.saveChanges(buildSlotEdit(dana, { agreedPayCents: 30_000 }));
 
@@ -168,7 +168,7 @@ test('a payment keeps its displayed amount when another device raised the pay', 
 });
 
 test('pay that the player also recorded counts once', async () => {
-  const { priya, dana, showId } = await playShow(server);
+  const { priya, dana, showId } = await createCompletedShow(server);
   await dana.saveChanges(
     buildNewEntry({ kind: 'income', showId, amountCents: 25_000 }),
   );
@@ -179,7 +179,7 @@ test('pay that the player also recorded counts once', async () => {
 });
 
 test('starting a payment on a second device does not reverse a recorded one', async () => {
-  const { priya, dana } = await playShow(server);
+  const { priya, dana } = await createCompletedShow(server);
   const [payout] = await dana.pullRecords('payout');
   await payOwedPayouts(server, priya);
 
@@ -194,7 +194,7 @@ test('starting a payment on a second device does not reverse a recorded one', as
 });
 
 test('a payer cannot mark the payout to themselves paid', async () => {
-  const { dana } = await playShow(server, { paymentRole: 'payer' });
+  const { dana } = await createCompletedShow(server, { paymentRole: 'payer' });
   const payouts = await dana.pullRecords('payout');
   const ownPayout = payouts.find(payout => payout.payeeUserId === dana.userId);
 
@@ -204,7 +204,9 @@ test('a payer cannot mark the payout to themselves paid', async () => {
 });
 
 test('a payer cannot pass on more than the agreed pay', async () => {
-  const { dana, marcus } = await playShow(server, { paymentRole: 'payer' });
+  const { dana, marcus } = await createCompletedShow(server, {
+    paymentRole: 'payer',
+  });
   const [payout] = await marcus.pullRecords('payout');
 
   const rejections = await dana.pushChanges(

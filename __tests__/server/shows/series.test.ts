@@ -3,12 +3,13 @@ import { buildSeriesChanges } from '../../../model/shows/buildSeriesChanges';
 import { listRepeatDates } from '../../../model/shows/repeatDates';
 import { sortSetlistEntries } from '../../../model/songs/setlistEntry';
 import { buildDelete, buildUpsert } from '../../../model/sync/change';
-import { buildInvitation, buildNewShow } from '../../support/changes';
 import {
+  buildInvitation,
   buildNewItineraryItem,
   buildNewSetlist,
+  buildNewShow,
   buildNewSong,
-} from '../../support/showPlanChanges';
+} from '../../support/changes';
 import { openSyncedDevice } from '../../support/testDevice';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';

@@ -4,8 +4,11 @@ import {
 } from '../../../model/songs/setlistChanges';
 import { sortSetlistEntries } from '../../../model/songs/setlistEntry';
 import { buildDelete } from '../../../model/sync/change';
-import { buildNewShow } from '../../support/changes';
-import { buildNewSetlist, buildNewSong } from '../../support/showPlanChanges';
+import {
+  buildNewSetlist,
+  buildNewShow,
+  buildNewSong,
+} from '../../support/changes';
 import { openSyncedDevice } from '../../support/testDevice';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';

@@ -2,8 +2,8 @@ import { buildInvitationDeepLink } from '../../../model/invitations/invitation';
 import {
   createContactSlot,
   createInvitationLink,
-  listMailsTo,
 } from '../../support/invitations';
+import { listMailsTo } from '../../support/mail';
 import {
   createTestServices,
   renderApp,

@@ -1,7 +1,7 @@
-import type { Coordinates } from '../../model/common/coordinates';
-import { buildNearbyUserCondition } from '../../server/areas/nearbyUsers';
-import { setUpTestServer } from '../support/testServer';
-import { signUpUser } from '../support/testUser';
+import type { Coordinates } from '../../../model/common/coordinates';
+import { buildNearbyUserCondition } from '../../../server/areas/nearbyUsers';
+import { setUpTestServer } from '../../support/testServer';
+import { signUpUser } from '../../support/testUser';
 
 const server = setUpTestServer();
 

@@ -1,5 +1,5 @@
-import { setUpTestServer } from '../support/testServer';
-import { createHttpClient } from '../support/testUser';
+import { setUpTestServer } from '../../support/testServer';
+import { createHttpClient } from '../../support/testUser';
 
 const server = setUpTestServer();
 

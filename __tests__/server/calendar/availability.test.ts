@@ -1,16 +1,16 @@
 import {
   buildAvailabilityChange,
   type DayState,
-} from '../../model/calendar/calendarDays';
-import { buildDelete, buildUpsert } from '../../model/sync/change';
-import { buildInvitation, buildNewShow } from '../support/changes';
-import { buildRequest, connectUsers } from '../support/network';
-import { setUpTestServer } from '../support/testServer';
+} from '../../../model/calendar/calendarDays';
+import { buildDelete, buildUpsert } from '../../../model/sync/change';
+import { buildInvitation, buildNewShow } from '../../support/changes';
+import { buildRequest, connectUsers } from '../../support/network';
+import { setUpTestServer } from '../../support/testServer';
 import {
   createHttpClient,
   signUpUser,
   type TestUser,
-} from '../support/testUser';
+} from '../../support/testUser';
 
 const DATE = '2027-01-15';
 

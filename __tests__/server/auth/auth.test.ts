@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { readConfiguration } from '../../server/configuration';
-import { createLogger } from '../../server/logger';
-import { setUpTestServer } from '../support/testServer';
-import { createHttpClient, PASSWORD, signUpUser } from '../support/testUser';
+import { readConfiguration } from '../../../server/configuration';
+import { createLogger } from '../../../server/logger';
+import { setUpTestServer } from '../../support/testServer';
+import { createHttpClient, PASSWORD, signUpUser } from '../../support/testUser';
 
 const logLines: string[] = [];
 const server = setUpTestServer({

@@ -1,12 +1,15 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { getChatId } from '../../model/chats/chat';
-import { getPushRoom } from '../../server/realtime/rooms';
-import { createBookedShow } from '../support/bookedShow';
-import { createFillFixture, createOpenRequest } from '../support/fillRequests';
-import { renderSignedInApp } from '../support/renderApp';
-import { setUpTestServer } from '../support/testServer';
-import { signUpUser } from '../support/testUser';
-import { waitUntil } from '../support/waitUntil';
+import { getChatId } from '../../../model/chats/chat';
+import { getPushRoom } from '../../../server/realtime/rooms';
+import { createBookedShow } from '../../support/bookedShow';
+import {
+  createFillFixture,
+  createOpenRequest,
+} from '../../support/fillRequests';
+import { renderSignedInApp } from '../../support/renderApp';
+import { setUpTestServer } from '../../support/testServer';
+import { signUpUser } from '../../support/testUser';
+import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpTestServer();
 

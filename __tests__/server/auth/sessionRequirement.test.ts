@@ -1,9 +1,9 @@
 /** Finds every route and socket event, so a new one is covered without a change here. */
 import express from 'express';
-import { createApp } from '../../server/createApp';
-import { setUpTestServer } from '../support/testServer';
-import { connectSocket } from '../support/testSocket';
-import { createHttpClient, signUpUser } from '../support/testUser';
+import { createApp } from '../../../server/createApp';
+import { setUpTestServer } from '../../support/testServer';
+import { connectSocket } from '../../support/testSocket';
+import { createHttpClient, signUpUser } from '../../support/testUser';
 
 const PUBLIC_ROUTES = [
   'GET /account/delete',

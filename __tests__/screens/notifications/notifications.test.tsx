@@ -1,6 +1,6 @@
-import { createBookedShow } from '../support/bookedShow';
-import { renderSignedInApp } from '../support/renderApp';
-import { setUpTestServer } from '../support/testServer';
+import { createBookedShow } from '../../support/bookedShow';
+import { renderSignedInApp } from '../../support/renderApp';
+import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();
 

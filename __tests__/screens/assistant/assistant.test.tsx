@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
-import { renderSignedInApp, type RenderedApp } from '../support/renderApp';
-import { buildIncome } from '../support/taxYear';
-import { setUpTestServer } from '../support/testServer';
-import { signUpUser } from '../support/testUser';
+import { buildIncome } from '../../support/changes';
+import { renderSignedInApp, type RenderedApp } from '../../support/renderApp';
+import { setUpTestServer } from '../../support/testServer';
+import { signUpUser } from '../../support/testUser';
 
 const server = setUpTestServer();
 

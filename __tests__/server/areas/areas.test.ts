@@ -1,4 +1,4 @@
-import { findNearestArea, searchAreas } from '../../server/areas/areaLookup';
+import { findNearestArea, searchAreas } from '../../../server/areas/areaLookup';
 
 test.each([
   ['37206', 'Nashville, TN'],

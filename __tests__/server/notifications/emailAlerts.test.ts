@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { buildUpsert } from '../../model/sync/change';
-import { markEmailVerified } from '../../server/auth/accounts';
-import { createNotifications } from '../../server/notifications/createNotifications';
-import { runTransaction } from '../../server/sync/runTransaction';
-import { buildInvitation } from '../support/changes';
-import { createFillFixture } from '../support/fillRequests';
-import { setUpTestServer } from '../support/testServer';
-import { connectSocket } from '../support/testSocket';
-import { waitUntil } from '../support/waitUntil';
+import { buildUpsert } from '../../../model/sync/change';
+import { markEmailVerified } from '../../../server/auth/accounts';
+import { createNotifications } from '../../../server/notifications/createNotifications';
+import { runTransaction } from '../../../server/sync/runTransaction';
+import { buildInvitation } from '../../support/changes';
+import { createFillFixture } from '../../support/fillRequests';
+import { setUpTestServer } from '../../support/testServer';
+import { connectSocket } from '../../support/testSocket';
+import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpTestServer();
 

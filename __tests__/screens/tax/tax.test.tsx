@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 import Papa from 'papaparse';
 import type { Change } from '../../../model/sync/change';
+import { buildExpense, buildIncome } from '../../support/changes';
+import { readReportTable } from '../../support/htmlText';
 import { renderSignedInApp, type RenderedApp } from '../../support/renderApp';
-import { readReportTable } from '../../support/taxReport';
-import { buildExpense, buildIncome } from '../../support/taxYear';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser, type TestUser } from '../../support/testUser';
 

@@ -1,9 +1,9 @@
-import { RECEIPT_PHOTO_BASE64 } from '../../dev/fakes/photos/receiptPhoto';
-import { deleteUnreferencedReceipts } from '../../server/receipts/deleteUnreferencedReceipts';
-import { buildNewEntry } from '../support/changes';
-import { AFTER_TRIAL } from '../support/subscription';
-import { setUpTestServer } from '../support/testServer';
-import { signUpUser, type TestUser } from '../support/testUser';
+import { RECEIPT_PHOTO_BASE64 } from '../../../dev/fakes/photos/receiptPhoto';
+import { deleteUnreferencedReceipts } from '../../../server/receipts/deleteUnreferencedReceipts';
+import { buildNewEntry } from '../../support/changes';
+import { AFTER_TRIAL } from '../../support/subscription';
+import { setUpTestServer } from '../../support/testServer';
+import { signUpUser, type TestUser } from '../../support/testUser';
 
 const server = setUpTestServer();
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { buildUpsert } from '../../model/sync/change';
-import { getTaxSettingsId } from '../../model/tax/taxSettings';
-import { buildTaxPayment } from '../support/taxYear';
-import { setUpTestServer } from '../support/testServer';
-import { signUpUser } from '../support/testUser';
+import { buildUpsert } from '../../../model/sync/change';
+import { getTaxSettingsId } from '../../../model/tax/taxSettings';
+import { buildTaxPayment } from '../../support/changes';
+import { setUpTestServer } from '../../support/testServer';
+import { signUpUser } from '../../support/testUser';
 
 const server = setUpTestServer();
 

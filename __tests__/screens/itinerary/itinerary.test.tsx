@@ -1,6 +1,9 @@
-import { buildInvitation, buildNewShow } from '../../support/changes';
+import {
+  buildInvitation,
+  buildNewItineraryItem,
+  buildNewShow,
+} from '../../support/changes';
 import { renderSignedInApp } from '../../support/renderApp';
-import { buildNewItineraryItem } from '../../support/showPlanChanges';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';
 

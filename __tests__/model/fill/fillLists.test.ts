@@ -1,4 +1,4 @@
-import { listVacatedSlots } from '../../model/fill/fillLists';
+import { listVacatedSlots } from '../../../model/fill/fillLists';
 
 const vacatedSlot = { status: 'declined', instrument: 'bass', updatedAt: 200 };
 

@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
-import { WALKTHROUGHS } from '../../model/learn/walkthroughs';
-import { renderSignedInApp, type RenderedApp } from '../support/renderApp';
-import { setUpTestServer } from '../support/testServer';
-import { signUpUser } from '../support/testUser';
+import { WALKTHROUGHS } from '../../../model/learn/walkthroughs';
+import { renderSignedInApp, type RenderedApp } from '../../support/renderApp';
+import { setUpTestServer } from '../../support/testServer';
+import { signUpUser } from '../../support/testUser';
 
 const server = setUpTestServer();
 

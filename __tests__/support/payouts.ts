@@ -10,7 +10,10 @@ import { signUpUser, type TestUser } from './testUser';
 export const MORNING_AFTER_SHOW = '2027-01-16T09:00:00-06:00';
 
 /** Books Priya's $1,000 show on 2027-01-15 with three confirmed $250 players. */
-export async function bookBand(server: TestServer, danaSlotFields = {}) {
+export async function createPayoutShow(
+  server: TestServer,
+  danaSlotFields = {},
+) {
   const [priya, dana, marcus, theo] = await Promise.all([
     signUpUser(server, 'Priya'),
     signUpUser(server, 'Dana', {
@@ -47,9 +50,12 @@ export async function runCompletionTimer(server: TestServer) {
   await completeDueShows(server.context);
 }
 
-/** Like `bookBand`, with the show completed. */
-export async function playShow(server: TestServer, danaSlotFields = {}) {
-  const band = await bookBand(server, danaSlotFields);
+/** Like `createPayoutShow`, with the show completed. */
+export async function createCompletedShow(
+  server: TestServer,
+  danaSlotFields = {},
+) {
+  const band = await createPayoutShow(server, danaSlotFields);
   await runCompletionTimer(server);
   return band;
 }
