@@ -5,7 +5,7 @@ import {
   useSubscribePrompt,
 } from './subscription/SubscriptionGuard';
 
-export interface AsyncAction {
+interface AsyncAction {
   /** Runs `action`, and resolves to whether it succeeded. A failure sets `errorMessage`, or shows the subscribe prompt. */
   runAction(action: () => Promise<unknown>): Promise<boolean>;
   isRunning: boolean;

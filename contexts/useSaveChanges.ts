@@ -11,7 +11,7 @@ import {
 const STORAGE_FAILURE_MESSAGE =
   'Your phone couldn’t store this change. Free up some space and try again.';
 
-export type SaveChanges = (changes: readonly Change[]) => Promise<boolean>;
+type SaveChanges = (changes: readonly Change[]) => Promise<boolean>;
 
 /** Returns the function through which screens save. It tells the user of a failure, and resolves to false. */
 export function useSaveChanges(): SaveChanges {

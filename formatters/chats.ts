@@ -1,6 +1,6 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import type { IsoDate } from '../model/common/isoDate';
-import { getZonedIsoDate } from '../model/common/zonedTime';
+import { getZonedClockTime, getZonedIsoDate } from '../model/common/zonedTime';
+import { formatClockTime } from './dates';
 import { formatShowDate } from './shows';
 
 /** Returns `8:05 PM` for the ISO 8601 instant `sentAt`, after its date unless that is `today`. */
@@ -11,6 +11,6 @@ export function formatMessageTime(
 ): string {
   const instant = Date.parse(sentAt);
   const date = getZonedIsoDate(instant, timeZone);
-  const time = formatInTimeZone(instant, timeZone, 'h:mm a');
+  const time = formatClockTime(getZonedClockTime(instant, timeZone));
   return date === today ? time : `${formatShowDate(date, today)}, ${time}`;
 }

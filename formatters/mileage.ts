@@ -5,6 +5,7 @@ import {
 } from '../model/mileage/mileage';
 import type { TravelType } from '../model/money/moneyEntry';
 import { formatCents } from './money';
+import { groupThousands } from './text';
 
 export const TRAVEL_TYPE_LABELS: Record<TravelType, string> = {
   mileage: 'Mileage',
@@ -15,10 +16,7 @@ export const TRAVEL_TYPE_LABELS: Record<TravelType, string> = {
 
 /** Returns `1,200.5`. */
 export function formatMiles(miles: number): string {
-  return String(Math.round(miles * 100) / 100).replace(
-    /\B(?=(\d{3})+(\.|$))/g,
-    ',',
-  );
+  return groupThousands(String(Math.round(miles * 100) / 100));
 }
 
 /** Returns `72.5¢`. */

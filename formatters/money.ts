@@ -1,4 +1,5 @@
 import type { EntryKind } from '../model/money/moneyEntry';
+import { groupThousands } from './text';
 
 const MINUS_SIGN = '−';
 
@@ -10,7 +11,7 @@ export function formatDecimalDollars(cents: number): string {
 
 /** Returns `$1,200.50`, or `−$40.00` for a negative amount. */
 export function formatCents(cents: number): string {
-  const grouped = formatDecimalDollars(cents).replace(/\B(?=(\d{3})+\.)/g, ',');
+  const grouped = groupThousands(formatDecimalDollars(cents));
   return `${cents < 0 ? MINUS_SIGN : ''}$${grouped}`;
 }
 

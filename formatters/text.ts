@@ -1,13 +1,17 @@
 const KM_PER_MILE = 1.609344;
 
+/** Returns `1,200.5` for `1200.5`. `digits` has at most three decimals. */
+export function groupThousands(digits: string): string {
+  return digits.replace(/\B(?=(\d{3})+(\.|$))/g, ',');
+}
+
 /** Returns `1 show` or `1,200 shows`. */
 export function formatCount(
   count: number,
   singular: string,
   plural = `${singular}s`,
 ): string {
-  const grouped = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${grouped} ${count === 1 ? singular : plural}`;
+  return `${groupThousands(String(count))} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

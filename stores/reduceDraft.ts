@@ -10,7 +10,7 @@ export interface DraftState<Values> {
   errors: FieldErrors<Values>;
 }
 
-export type DraftAction<Values> =
+type DraftAction<Values> =
   | { type: 'setFields'; fields: Partial<Values> }
   | { type: 'setErrors'; errors: FieldErrors<Values> };
 

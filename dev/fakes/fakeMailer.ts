@@ -1,6 +1,6 @@
 import type { Mail, Mailer } from '../../server/mail/Mailer';
 
-export interface FakeMailer extends Mailer {
+interface FakeMailer extends Mailer {
   sentMails: Mail[];
 }
 

@@ -1,4 +1,9 @@
-import { addDaysToIsoDate, type IsoDate } from '../../model/common/isoDate';
+import {
+  addDaysToIsoDate,
+  getWeekday,
+  WEEK_DAYS,
+  type IsoDate,
+} from '../../model/common/isoDate';
 
 const HISTORY_WEEK_COUNT = 104;
 const FUTURE_WEEK_COUNT = 9;
@@ -16,14 +21,11 @@ export function listRecurringDates(
   today: IsoDate,
   { weekday, intervalWeeks, offsetWeeks = 0 }: Recurrence,
 ): IsoDate[] {
-  const anchorDate = addDaysToIsoDate(
-    today,
-    weekday - new Date(today).getUTCDay(),
-  );
+  const anchorDate = addDaysToIsoDate(today, weekday - getWeekday(today));
   const dates: IsoDate[] = [];
   for (let week = -HISTORY_WEEK_COUNT; week <= FUTURE_WEEK_COUNT; week++) {
     if ((week - offsetWeeks) % intervalWeeks === 0) {
-      dates.push(addDaysToIsoDate(anchorDate, week * 7));
+      dates.push(addDaysToIsoDate(anchorDate, week * WEEK_DAYS));
     }
   }
   return dates;

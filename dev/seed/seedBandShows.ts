@@ -142,6 +142,20 @@ export function listBandShows(today: IsoDate): BandShow[] {
   );
 }
 
+/** Returns the first show at `venueId` after today. */
+export function findNextShow(
+  { today }: SeedContext,
+  venueId: string,
+): BandShow {
+  const show = listBandShows(today).find(
+    ({ date, fields }) => date > today && fields.venueId === venueId,
+  );
+  if (!show) {
+    throw new Error(`No seeded show at venueId ${venueId} follows ${today}`);
+  }
+  return show;
+}
+
 /** A wedding has a deposit three months ahead. A past club date has tips. */
 function buildShowIncome(
   { id, date, fields }: BandShow,

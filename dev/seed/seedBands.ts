@@ -1,7 +1,7 @@
 import { getBandMemberId } from '../../model/bands/bandMember';
 import { getLineupMemberId } from '../../model/lineup/lineupMember';
 import { buildUpsert } from '../../model/sync/change';
-import { listBandShows, type BandShow } from './seedBandShows';
+import { findNextShow } from './seedBandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
 
@@ -77,20 +77,6 @@ async function seedBand(
       ]);
     }
   }
-}
-
-/** Returns the first show at `venueId` after today. */
-export function findNextShow(
-  { today }: SeedContext,
-  venueId: string,
-): BandShow {
-  const show = listBandShows(today).find(
-    ({ date, fields }) => date > today && fields.venueId === venueId,
-  );
-  if (!show) {
-    throw new Error(`No seeded show at venueId ${venueId} follows ${today}`);
-  }
-  return show;
 }
 
 export async function seedBands(context: SeedContext): Promise<void> {

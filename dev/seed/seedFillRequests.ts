@@ -5,7 +5,7 @@ import { buildUpsert } from '../../model/sync/change';
 import { createFillRequest } from '../../server/fill/createFillRequest';
 import { runTransaction } from '../../server/sync/runTransaction';
 import { listRecurringDates } from './recurrence';
-import { listBandShows } from './seedBandShows';
+import { findNextShow } from './seedBandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
 
@@ -24,10 +24,8 @@ async function sendRequest(
 
 /** The leader needs a guitarist for a brunch, and the soloist is free. */
 async function seedLeaderRequest(context: SeedContext): Promise<void> {
-  const { today, userIds, pushChanges } = context;
-  const [show] = listBandShows(today).filter(
-    ({ date, fields }) => date > today && fields.venueId === 'pier-17',
-  );
+  const { userIds, pushChanges } = context;
+  const show = findNextShow(context, 'pier-17');
   await pushChanges('soloist', [
     buildAvailabilityChange(userIds.soloist, show.date, 'available'),
   ]);

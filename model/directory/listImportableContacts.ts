@@ -16,7 +16,7 @@ export interface DeviceContact {
 }
 
 /** `id` is the address book's. */
-export type ImportableContact = ContactDetails & { id: string };
+type ImportableContact = ContactDetails & { id: string };
 
 function findValidValue(
   schema: z.ZodType<string>,

@@ -6,7 +6,11 @@ import {
   idSchema,
 } from '../common/fieldSchemas';
 import type { Show } from '../shows/show';
-import { getSetStartInstant, type ShowTimes } from '../shows/showTimes';
+import {
+  getSetStartInstant,
+  pickShowTimes,
+  type ShowTimes,
+} from '../shows/showTimes';
 
 const MAX_MESSAGE_LENGTH = 500;
 
@@ -84,10 +88,7 @@ export function buildFillShowDetails(show: Show): FillShowDetails {
   return {
     senderName: show.ownerName,
     venueName: show.venueName,
-    date: show.date,
-    setStart: show.setStart,
-    setEnd: show.setEnd,
-    timeZone: show.timeZone,
+    ...pickShowTimes(show),
     expiresAt: new Date(getSetStartInstant(show)).toISOString(),
   };
 }

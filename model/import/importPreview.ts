@@ -16,7 +16,7 @@ export interface ImportCandidate extends RowEntry {
   match?: MoneyEntry;
 }
 
-export interface SkippedRow {
+interface SkippedRow {
   id: string;
   rowNumber: number;
   cells: string[];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../common/fieldSchemas';
 import type { LineupMember } from '../lineup/lineupMember';
 import type { Show } from '../shows/show';
+import { pickShowTimes } from '../shows/showTimes';
 
 export const INVITATION_LIFETIME_DAYS = 30;
 
@@ -41,10 +42,7 @@ export function buildInvitationDetails(
     title: show.title,
     venueName: show.venueName,
     venueAddress: show.venueAddress,
-    date: show.date,
-    setStart: show.setStart,
-    setEnd: show.setEnd,
-    timeZone: show.timeZone,
+    ...pickShowTimes(show),
     instrument: slot.instrument,
     paymentRole: slot.paymentRole,
     agreedPayCents: slot.agreedPayCents,

@@ -29,7 +29,9 @@ const EXPENSE_CATEGORIES = [
   'other_expense',
 ] as const;
 
-export type EntryKind = 'income' | 'expense';
+export const ENTRY_KINDS = ['income', 'expense'] as const;
+
+export type EntryKind = (typeof ENTRY_KINDS)[number];
 export type IncomeCategory = (typeof INCOME_CATEGORIES)[number];
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 export type Category = IncomeCategory | ExpenseCategory;
@@ -49,7 +51,7 @@ export type TravelType = (typeof TRAVEL_TYPES)[number];
 
 export const moneyEntryFieldsSchema = z
   .object({
-    kind: z.enum(['income', 'expense']),
+    kind: z.enum(ENTRY_KINDS),
     amountCents: amountCentsSchema,
     date: isoDateSchema,
     category: z.enum([...INCOME_CATEGORIES, ...EXPENSE_CATEGORIES]),

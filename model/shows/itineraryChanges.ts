@@ -1,7 +1,7 @@
+import { addMinutesToClockTime } from '../common/clockTime';
 import { getNextOrder } from '../common/ordering';
 import { normalizeText } from '../common/textSearch';
 import { buildUpsert, type Change } from '../sync/change';
-import { addMinutesToClockTime } from './clockMinutes';
 import type { ItineraryItem, ItineraryItemFields } from './itineraryItem';
 import type { Show } from './show';
 

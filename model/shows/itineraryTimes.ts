@@ -1,8 +1,12 @@
-import type { ClockTime } from '../common/clockTime';
+import {
+  countMinutesUntil,
+  DAY_MINUTES,
+  getMinuteOfDay,
+  type ClockTime,
+} from '../common/clockTime';
 import { addDaysToIsoDate } from '../common/isoDate';
 import { compareByOrder } from '../common/ordering';
 import { getZonedInstant } from '../common/zonedTime';
-import { countMinutesUntil, DAY_MINUTES, getMinuteOfDay } from './clockMinutes';
 import type { ItineraryItem } from './itineraryItem';
 import { getSetStartInstant, type ShowTimes } from './showTimes';
 

@@ -3,11 +3,11 @@ import { isoDateSchema } from '../common/fieldSchemas';
 import {
   addDaysToIsoDate,
   countDaysBetween,
+  WEEK_DAYS,
   type IsoDate,
 } from '../common/isoDate';
 
 const MAX_SERIES_SHOW_COUNT = 53;
-const WEEK_DAYS = 7;
 
 export const REPEAT_FREQUENCIES = ['once', 'weekly', 'biweekly'] as const;
 const INTERVAL_DAYS = { once: 0, weekly: WEEK_DAYS, biweekly: 2 * WEEK_DAYS };

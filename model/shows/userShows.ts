@@ -14,6 +14,18 @@ export function findUserSlot(
   return members.listByShow(showId).find(member => member.userId === userId);
 }
 
+/** Returns whether `userId` owns `show` or is confirmed on it. */
+export function isUserPlaying(
+  members: RecordTable<LineupMember>,
+  show: Show,
+  userId: string,
+): boolean {
+  return (
+    show.ownerId === userId ||
+    findUserSlot(members, show.id, userId)?.status === 'confirmed'
+  );
+}
+
 /** Returns the fee of `show` for its owner, and their own agreed pay for a member. */
 export function getUserPayCents(
   members: RecordTable<LineupMember>,
@@ -59,8 +71,6 @@ export function listCommittedShows(tables: ShowTables, userId: string): Show[] {
     .filter(
       show =>
         (show.status === 'booked' || show.status === 'completed') &&
-        (show.ownerId === userId ||
-          findUserSlot(tables.lineupMember, show.id, userId)?.status ===
-            'confirmed'),
+        isUserPlaying(tables.lineupMember, show, userId),
     );
 }

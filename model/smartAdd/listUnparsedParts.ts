@@ -1,4 +1,4 @@
-import { buildWordPattern, regex } from './patterns';
+import { buildWordPattern, regex } from '../language/patterns';
 import type { Sentence } from './Sentence';
 import { CONNECTIVE } from './vocabulary';
 

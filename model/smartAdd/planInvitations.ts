@@ -9,7 +9,7 @@ import type { PlannedInvitation } from '../shows/showPlan';
 import type { NameResolution } from './matchName';
 import type { NamedMusician } from './names/readMusicians';
 
-export interface ResolvedMusician extends NamedMusician {
+interface ResolvedMusician extends NamedMusician {
   resolution: NameResolution<PlayerCandidate>;
 }
 

@@ -1,14 +1,16 @@
 /** Amounts of money: "$1,200", "1.2k", "300 bucks", "pays 400", "$150 each". */
 import { amountCentsSchema } from '../common/fieldSchemas';
+import { MONTH } from '../language/dateWords';
+import { NUMBER_WORD, parseCount } from '../language/numberWords';
+import { regex } from '../language/patterns';
 import { parseAmountCents } from '../money/amounts';
 import {
   isInVenueClause,
   isNameNumber,
   precedesNameWord,
 } from './names/nameContext';
-import { regex } from './patterns';
 import { joinSpans, type Match, type Sentence, type Span } from './Sentence';
-import { MONTH, NUMBER_WORD, parseNumberWord, STOP_WORD } from './vocabulary';
+import { STOP_WORD } from './vocabulary';
 
 export interface Pay {
   feeCents: number | null;
@@ -23,11 +25,15 @@ interface Amount {
 }
 
 const NUMBER = /\d{1,3}(?:,\d{3})+(?:\.\d\d)?|\d{1,9}(?:\.\d\d?)?/;
-/** Captures a dollar sign, the number, a scale such as "k", and a unit such as "bucks". */
+const CURRENCY_PREFIX = /\$ ?|\busd ?/;
+/** Excludes the numbers of "8:30", "3/12", "May 5" and "at 8 Grand Hall". */
+const NUMBER_START = regex`(?<![\w:/]|\d[.,-]|${MONTH} |(?:\bat |@ ?)(?=\w+ grand))`;
+const SPELLED_NUMBER = regex`(?:a|${NUMBER_WORD})(?= hundred| thousand| grand\b)`;
+/** Before a further word of a name, "grand" is no scale: "2 Grand Hotel". */
+const SCALE = regex`k\b| grand\b(?! (?!${STOP_WORD})[a-z])| thousand| hundred(?:(?: and)? fifty)?`;
+const CURRENCY_SUFFIX = /\$(?!\d)| \$(?! ?\d)| ?(?:dollars?|bucks|usd)\b/;
 const AMOUNT_PATTERN = regex`
-  (\$ ?|\busd ?|(?<![\w:/]|\d[.,-]|${MONTH} |(?:\bat |@ ?)(?=\w+ grand)))(${NUMBER}|(?:a|${NUMBER_WORD})(?= hundred| thousand| grand\b))
-  (k\b| grand\b(?! (?!${STOP_WORD})[a-z])| thousand| hundred(?:(?: and)? fifty)?)?
-  (\$(?!\d)| \$(?! ?\d)| ?(?:dollars?|bucks|usd)\b)?(?![:/]?\d)`;
+  (${CURRENCY_PREFIX}|${NUMBER_START})(${NUMBER}|${SPELLED_NUMBER})(${SCALE})?(${CURRENCY_SUFFIX})?(?![:/]?\d)`;
 const BARE_NUMBER_PATTERN = regex`(?<![\w:/#.,])${NUMBER}(?![\w:/'])`;
 
 /** What can come between a label and its amount: "fee is about". */
@@ -62,9 +68,7 @@ const ROUND_FEE_CENTS = 2_500;
 
 /** Parses `number` in digits or words, followed by a `scale` such as "k" or "hundred fifty". */
 function parseCents(number: string, scale = ''): number | null {
-  const digits = /\d/.test(number)
-    ? number
-    : String(parseNumberWord(number) || 1);
+  const digits = /\d/.test(number) ? number : String(parseCount(number));
   let cents = parseAmountCents(digits) ?? NaN;
   if (scale.includes('hundred')) {
     cents = cents * 100 + (scale.includes('fifty') ? 5_000 : 0);

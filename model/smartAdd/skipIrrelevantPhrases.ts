@@ -1,8 +1,10 @@
-import { buildWordPattern, regex } from './patterns';
+import { MONTH, WEEKDAY } from '../language/dateWords';
+import { NUMBER_WORD } from '../language/numberWords';
+import { buildWordPattern, regex } from '../language/patterns';
 import type { Sentence } from './Sentence';
-import { MONTH, PROSE_WORD, STOP_WORD, WEEKDAY } from './vocabulary';
+import { PROSE_WORD, STOP_WORD } from './vocabulary';
 
-const COUNT = /\d{1,4}(?:\.\d)?|1\/2|one|two|three|four|five|six|seven|eight/;
+const COUNT = regex`\d{1,4}(?:\.\d)?|1/2|${NUMBER_WORD}`;
 const COUNTED_NOUN = buildWordPattern(`
   acts bands breaks? drinks? guests h horns hours? hrs? meals? miles mins? minutes? musicians
   pcs? people percent pieces? players ppl sets(?!\\sat\\s\\D) songs tunes ways

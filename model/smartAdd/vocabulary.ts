@@ -1,30 +1,10 @@
-import { buildWordPattern, regex } from './patterns';
-
-export const MONTH = buildWordPattern(`
-  january february march april may june july august september october november december
-  jan feb mar apr jun jul aug sept? oct nov dec
-`);
+import { WEEKDAY_ABBREVIATIONS } from '../language/dateWords';
+import { buildWordPattern, regex } from '../language/patterns';
 
 /** Short forms that are never part of a name. "Sun" can be. */
 export const WEEKDAY_ABBREVIATION = buildWordPattern(
-  'mon tues? weds? thu thurs? fri sat',
+  ...WEEKDAY_ABBREVIATIONS.filter(word => word !== 'sun'),
 );
-
-export const WEEKDAY = regex`
-  ${buildWordPattern('sunday sun monday tuesday wed[nesd]+ay wensday thursday friday sat[ue]rday')}
-  |${WEEKDAY_ABBREVIATION}`;
-
-/** The numbers from 1 to 19, in order. */
-const NUMBER_WORDS = `one two three four five six seven eight nine ten eleven twelve thirteen
-  fourteen fifteen sixteen seventeen eighteen nineteen`;
-
-export const NUMBER_WORD = buildWordPattern(NUMBER_WORDS);
-
-/** Returns the value of the first NUMBER_WORD in `text`, or 0 if it has none. */
-export function parseNumberWord(text: string): number {
-  const [word = ''] = NUMBER_WORD.exec(text) ?? [];
-  return NUMBER_WORDS.split(/\s+/).indexOf(word) + 1;
-}
 
 /** Words that say a name is a place. */
 export const VENUE_NOUN = buildWordPattern(`

@@ -8,6 +8,7 @@ import {
 import type { Payout } from '../lineup/payout';
 import type { ItineraryItem } from '../shows/itineraryItem';
 import type { Show } from '../shows/show';
+import { pickShowTimes } from '../shows/showTimes';
 import type { SetlistEntry } from '../songs/setlistEntry';
 import type { SyncRecord } from './protocol';
 import type { RecordSet } from './RecordSet';
@@ -66,10 +67,7 @@ function buildMemberShowView(show: Show): View<Show> {
     title: show.title,
     venueName: show.venueName,
     venueAddress: show.venueAddress,
-    date: show.date,
-    setStart: show.setStart,
-    setEnd: show.setEnd,
-    timeZone: show.timeZone,
+    ...pickShowTimes(show),
     status: show.status,
   };
 }

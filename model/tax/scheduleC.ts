@@ -16,7 +16,7 @@ export const SCHEDULE_C_LINES = [
 export type ScheduleCLine = (typeof SCHEDULE_C_LINES)[number];
 
 /** The de minimis safe harbor: an item that costs more is depreciated, not expensed. */
-const MAX_EXPENSED_GEAR_CENTS = 250_000;
+const MAX_EXPENSED_GEAR_CENTS = 2_500_00;
 
 const LINES_BY_CATEGORY: Record<Category, ScheduleCLine> = {
   show: '1',

@@ -12,7 +12,7 @@ const REFUSAL_CODES = ['quota_exceeded', 'too_large', 'unsupported_type'];
 /** The server's message for each refused receipt id. It is not stored, so the next launch retries. */
 export type UploadRefusals = StoreApi<Partial<Record<string, string>>>;
 
-export interface ReceiptFiles {
+interface ReceiptFiles {
   /** The persistent queue: a file here is an image that the server does not have. */
   unsent: PhotoDirectory;
   cached: PhotoDirectory;
@@ -20,7 +20,7 @@ export interface ReceiptFiles {
   draftIds: Set<string>;
 }
 
-export interface UploadQueue {
+interface UploadQueue {
   refusals: UploadRefusals;
   /** Uploads the unsent images that an entry refers to, and deletes those that nothing does. */
   requestProcessing(): void;

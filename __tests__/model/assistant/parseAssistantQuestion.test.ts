@@ -96,6 +96,8 @@ test('a first name that two musicians share is ambiguous', () => {
 test.each([
   ['2027-03-31', 'income last month', '2027-02-01', '2027-02-28'],
   ['2028-03-01', 'income in february', '2028-02-01', '2028-02-29'],
+  ['2027-01-08', 'tips on Thanksgiving', '2026-11-26', '2026-11-26'],
+  ['2027-01-08', 'am I playing Mother’s Day', '2027-05-09', '2027-05-09'],
   ['2027-01-10', 'gigs this weekend', '2027-01-08', '2027-01-10'],
   ['2027-12-20', 'what gigs do I have in january', '2028-01-01', '2028-01-31'],
 ])('on %s, "%s" runs from %s to %s', (today, question, from, to) => {

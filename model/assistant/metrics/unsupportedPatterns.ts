@@ -1,14 +1,16 @@
 /** Questions that consist of known words and would match a metric's rule, but ask for something else. */
 
+import { regex } from '../../language/patterns';
+
 const REQUEST =
-  '(please |(can|could|would|will) you (please )?|i (want|need) to )?';
+  /(please |(can|could|would|will) you (please )?|i (want|need) to )?/;
 const COMMAND =
-  '(pay|send|book|schedule|log|record|track|make|buy|sell|play|put|start|set|invoice|tip|charge|clear|drop|save|move)';
-const WITHOUT_MONEY = '^(?!.*(HOW_MUCH|TOTAL|MONEY|EARN|SPEND|PAY|TOP)).*';
+  /(pay|send|book|schedule|log|record|track|make|buy|sell|play|put|start|set|invoice|tip|charge|clear|drop|save|move)/;
+const WITHOUT_MONEY = /^(?!.*(HOW_MUCH|TOTAL|MONEY|EARN|SPEND|PAY|TOP)).*/;
 
 /** These match the question's words. */
 export const UNSUPPORTED_TEXT_PATTERNS = [
-  new RegExp(`^${REQUEST}${COMMAND} (a|an|the|my|some|me|up|it|that)\\b`), // book a gig
+  regex`^${REQUEST}${COMMAND} (a|an|the|my|some|me|up|it|that)\b`, // book a gig
   /\b(find|get) (me )?(a|some) /, // find me a gig
   /\bhow (do|can|could|should|would) (i|you)\b|\bhow to\b/, // how do I log miles
   /\b(where|when) (can|could|would) i\b|\bwhere to\b/, // where can I buy strings
@@ -31,10 +33,8 @@ export const UNSUPPORTED_OUTLINE_PATTERNS = [
   /^(?!.*(EARN|PAY|PAID|MONEY|NET|CATEGORY|FEE)).*(PLAY.*TOP|TOP SHOW(?! MONTH)|SHOW.*TOP$)/, // where do I play most
   /\bi PAY(OUT)?\b.*(AVERAGE|PER_SHOW|TOP)|AVERAGE.*\bi PAY\b|\bi AVERAGE PAY\b/, // what do I usually pay Dana
   /^(?!.*(CATEGORY|BAND|PERSON|FEE)).*SPEND.* (on|for) (my )?SHOW/, // what did I spend on gigs
-  new RegExp(
-    `${WITHOUT_MONEY}(is there|are there|VENUE (have|has)|WHERE|need (a|some)).*CATEGORY`,
-  ), // is there parking
-  new RegExp(`${WITHOUT_MONEY}(what|which) \\w+CATEGORY (do|is|are)`), // what gear do I have
+  regex`${WITHOUT_MONEY}(is there|are there|VENUE (have|has)|WHERE|need (a|some)).*CATEGORY`, // is there parking
+  regex`${WITHOUT_MONEY}(what|which) \w+CATEGORY (do|is|are)`, // what gear do I have
   /^how (was|did) [a-z ]*SHOW[a-z ]*(PERIOD|VENUE|$)/, // how was the show
   /(PLACE|cover) SHOW/, // my bar gigs
   /MILES (away )?is (it |to |my )*(VENUE|NEXT|SHOW)/, // how far is Blue Room

@@ -1,6 +1,6 @@
 import { groupItems, listDistinct } from '../../common/collections';
+import { MONTH_WORDS } from '../../language/dateWords';
 import type { QuestionContext } from '../assistantQuery';
-import { MONTH_PATTERN } from '../periods/periodWords';
 import { isTypoOf, isVocabularyWord } from '../words/spelling';
 import {
   joinText,
@@ -59,7 +59,7 @@ function isInNamePosition(
   if (tag === 'VENUE') {
     return isSubject || / (at|@|play|played|playing)( the)?$/.test(textBefore);
   }
-  const isMonth = MONTH_PATTERN.test(words[0]);
+  const isMonth = MONTH_WORDS.includes(words[0]);
   return (
     isSubject ||
     / (with|w|owe|pay|paid|owed (to|by)|waiting (on|for)( \w+ from)?)$/.test(

@@ -2,10 +2,12 @@ import { addMonths } from 'date-fns/addMonths';
 import { getISODay } from 'date-fns/getISODay';
 import {
   addDaysToIsoDate,
-  getIsoYear,
+  buildIsoDate,
+  getFirstOfMonth,
   getLocalIsoDate,
   getLocalNoon,
-  getUtcIsoDate,
+  splitIsoDate,
+  WEEK_DAYS,
   type IsoDate,
 } from '../../common/isoDate';
 
@@ -17,23 +19,32 @@ export interface Period {
 
 export type Unit = 'day' | 'week' | 'weekend' | 'month' | 'quarter' | 'year';
 
-/** `monthIndex` is 0 for January. The period may run into the next year. */
+/** Returns undefined if the month has no `day`. */
+export function buildDayPeriod(
+  year: number,
+  month: number,
+  day: number,
+): Period | undefined {
+  const date = buildIsoDate(year, month, day);
+  return date === undefined ? undefined : { from: date, to: date };
+}
+
+/** `firstMonth` is 1 for January. The period may run into the next year. */
 export function buildMonthsPeriod(
   year: number,
-  monthIndex: number,
+  firstMonth: number,
   monthCount: number,
 ): Period {
   return {
-    from: getUtcIsoDate(Date.UTC(year, monthIndex, 1)),
-    to: getUtcIsoDate(Date.UTC(year, monthIndex + monthCount, 0)),
+    from: getFirstOfMonth(year, firstMonth),
+    to: addDaysToIsoDate(getFirstOfMonth(year, firstMonth + monthCount), -1),
   };
 }
 
 /** Returns the `unit` of `date`. A week starts on Monday, so that it ends with its weekend, Friday to Sunday. */
 export function getEnclosingPeriod(date: IsoDate, unit: Unit): Period {
   const monday = addDaysToIsoDate(date, 1 - getISODay(getLocalNoon(date)));
-  const year = getIsoYear(date);
-  const monthIndex = getLocalNoon(date).getMonth();
+  const { year, month } = splitIsoDate(date);
   switch (unit) {
     case 'day':
       return { from: date, to: date };
@@ -45,17 +56,17 @@ export function getEnclosingPeriod(date: IsoDate, unit: Unit): Period {
         to: addDaysToIsoDate(monday, 6),
       };
     case 'month':
-      return buildMonthsPeriod(year, monthIndex, 1);
+      return buildMonthsPeriod(year, month, 1);
     case 'quarter':
-      return buildMonthsPeriod(year, monthIndex - (monthIndex % 3), 3);
+      return buildMonthsPeriod(year, month - ((month - 1) % 3), 3);
     case 'year':
-      return buildMonthsPeriod(year, 0, 12);
+      return buildMonthsPeriod(year, 1, 12);
   }
 }
 
 export function addUnits(date: IsoDate, count: number, unit: Unit): IsoDate {
   if (unit === 'day' || unit === 'week' || unit === 'weekend') {
-    return addDaysToIsoDate(date, unit === 'day' ? count : count * 7);
+    return addDaysToIsoDate(date, unit === 'day' ? count : count * WEEK_DAYS);
   }
   const monthCount = count * { month: 1, quarter: 3, year: 12 }[unit];
   return getLocalIsoDate(addMonths(getLocalNoon(date), monthCount));

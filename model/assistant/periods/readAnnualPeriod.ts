@@ -1,86 +1,72 @@
-import { strict as chrono } from 'chrono-node/en';
-import { getUtcIsoDate } from '../../common/isoDate';
-import { buildMonthsPeriod, type Period } from './calendarUnits';
-import { MONTH, MONTH_PATTERN, ORDINAL, SEASON } from './periodWords';
+import { MONTH, parseMonth } from '../../language/dateWords';
+import { HOLIDAYS } from '../../language/holidays';
+import { parseDateParts } from '../../language/parseDateParts';
+import { buildWordPattern, regex } from '../../language/patterns';
+import {
+  buildDayPeriod,
+  buildMonthsPeriod,
+  getEnclosingPeriod,
+  type Period,
+} from './calendarUnits';
+import { ORDINAL_WORDS, SEASON_START_MONTHS } from './periodWords';
 
 /** Returns the period's dates in `year`, or undefined if that year lacks it, as with February 29. */
 type AnnualPeriod = (year: number) => Period | undefined;
 
-const DAY = '(the )?\\d{1,2}(st|nd|rd|th)?';
-const MONTH_AND_DAY_PATTERN = new RegExp(
-  `^((${MONTH}) ${DAY}|${DAY}( of)? (${MONTH})|\\d\\d?/\\d\\d?)$`,
-);
-const PART_OF_YEAR_PATTERN = new RegExp(
-  `^(?:the )?(${ORDINAL}|1st|2nd|3rd|4th) (quarter|half)(?: of the year)?$`,
-);
-const SEASON_PATTERN = new RegExp(`^(?:the )?(${SEASON})$`);
-const SEASON_START_MONTH_INDEXES: Record<string, number> = {
-  spring: 2,
-  summer: 5,
-  fall: 8,
-  autumn: 8,
-  winter: 11,
-};
-const LEAP_YEAR_REFERENCE = new Date(2024, 5, 30);
+const DAY = /(the )?(\d\d?(st|nd|rd|th)?|first|fourth)/;
+/** Matches "feb 14th", "the fourth of july" and "2/14". */
+const MONTH_AND_DAY_PATTERN = regex`^(${MONTH} ${DAY}|${DAY}( of)? ${MONTH}|\d\d?/\d\d?)$`;
+const MONTH_PATTERN = regex`^(?:(?:the )?month of )?(${MONTH})$`;
+const PART_OF_YEAR_PATTERN = regex`
+  ^(?:the )?(${buildWordPattern(...ORDINAL_WORDS)}|1st|2nd|3rd|4th) (quarter|half)(?: of the year)?$`;
 
-const HOLIDAYS: [RegExp, string][] = [
-  [/^(new years? eve|nye)$/, '12/31'],
-  [/^new years?( day)?$/, '1/1'],
-  [/^valentines?( day)?$/, '2/14'],
-  [/^(st|saint) (patrick|paddy|patty)s?( day)?$/, '3/17'],
-  [/^(the )?fourth of july$/, '7/4'],
-  [/^halloween$/, '10/31'],
-  [/^(christmas|xmas) eve$/, '12/24'],
-  [/^(christmas|xmas)( day)?$/, '12/25'],
-];
+const HOLIDAY_PATTERNS = HOLIDAYS.map(([name, getDate]) => ({
+  pattern: regex`^${name}$`,
+  getDate,
+}));
+/** A token has no possessive ending, so "Mother's Day" arrives as "mother day". */
+const POSSESSOR_PATTERN =
+  /\b(year|valentine|patrick|paddy|patty|mother|father|veteran)\b/;
 
-export function buildDayPeriod(
-  year: number,
-  monthIndex: number,
-  day: number,
-): Period | undefined {
-  const date = getUtcIsoDate(Date.UTC(year, monthIndex, day));
-  return Number(date.slice(8)) === day ? { from: date, to: date } : undefined;
+function readHoliday(phrase: string): AnnualPeriod | undefined {
+  // A gig on "New Year's" is on the eve, but income "since New Year's" starts with the year.
+  const name = phrase
+    .replace(POSSESSOR_PATTERN, '$1s')
+    .replace(/^new years$/, 'new years day');
+  const holiday = HOLIDAY_PATTERNS.find(({ pattern }) => pattern.test(name));
+  return holiday && (year => getEnclosingPeriod(holiday.getDate(year), 'day'));
 }
 
 function readMonthAndDay(phrase: string): AnnualPeriod | undefined {
-  const text =
-    HOLIDAYS.find(([pattern]) => pattern.test(phrase))?.[1] ??
-    phrase.replace(/\bfirst\b/, '1st');
-  const components = MONTH_AND_DAY_PATTERN.test(text)
-    ? chrono.parse(text.replace('the ', ''), LEAP_YEAR_REFERENCE)[0]?.start
+  const parts = MONTH_AND_DAY_PATTERN.test(phrase)
+    ? parseDateParts(phrase.replace('the ', ''))
     : undefined;
-  const month = components?.get('month');
-  const day = components?.isCertain('day') && components.get('day');
-  return month && day
-    ? year => buildDayPeriod(year, month - 1, day)
-    : undefined;
+  return parts && (year => buildDayPeriod(year, parts.month, parts.day));
 }
 
-/** Returns the index of the first month and the number of months of a month, quarter, half or season. */
-function readMonthSpan(phrase: string): [number, number] | undefined {
-  const month = MONTH_PATTERN.exec(
-    phrase.replace(/^(the )?month of /, ''),
-  )?.[1];
+/** Reads a month, a quarter, a half or a season. */
+function readMonthSpan(
+  phrase: string,
+): [firstMonth: number, monthCount: number] | undefined {
+  const month = MONTH_PATTERN.exec(phrase)?.[1];
   if (month) {
-    return [MONTH.split('|').findIndex(name => name.startsWith(month)), 1];
+    return [parseMonth(month), 1];
   }
   const quarterNumber = /^q(?:uarter )?([1-4])$/.exec(phrase)?.[1];
   if (quarterNumber) {
-    return [(Number(quarterNumber) - 1) * 3, 3];
+    return [(Number(quarterNumber) - 1) * 3 + 1, 3];
   }
   const [, ordinal, part] = PART_OF_YEAR_PATTERN.exec(phrase) ?? [];
   if (ordinal) {
     const index = /^\d/.test(ordinal)
       ? Number(ordinal[0]) - 1
-      : ORDINAL.split('|').indexOf(ordinal);
+      : ORDINAL_WORDS.indexOf(ordinal);
     const monthCount = part === 'half' ? 6 : 3;
-    return index * monthCount < 12
-      ? [index * monthCount, monthCount]
-      : undefined;
+    const firstMonth = index * monthCount + 1;
+    return firstMonth <= 12 ? [firstMonth, monthCount] : undefined;
   }
-  const season = SEASON_PATTERN.exec(phrase)?.[1];
-  return season ? [SEASON_START_MONTH_INDEXES[season], 3] : undefined;
+  const seasonStartMonth = SEASON_START_MONTHS.get(phrase.replace(/^the /, ''));
+  return seasonStartMonth ? [seasonStartMonth, 3] : undefined;
 }
 
 /** Reads a period that recurs every year: "june", "q3", "the summer", "feb 14th", "halloween". */
@@ -88,5 +74,5 @@ export function readAnnualPeriod(phrase: string): AnnualPeriod | undefined {
   const span = readMonthSpan(phrase);
   return span
     ? year => buildMonthsPeriod(year, ...span)
-    : readMonthAndDay(phrase);
+    : (readMonthAndDay(phrase) ?? readHoliday(phrase));
 }

@@ -1,31 +1,26 @@
 import { addDaysToIsoDate, type IsoDate } from '../../common/isoDate';
+import { MONTH } from '../../language/dateWords';
+import { regex } from '../../language/patterns';
 import type { DateRange, Tense } from '../assistantQuery';
 import { joinText, tagSpans, type Token } from '../words/tokens';
 import type { Period } from './calendarUnits';
-import { MONTH } from './periodWords';
 import { readPeriod, type PeriodContext } from './readPeriod';
 
 const MAX_RANGE_WORD_COUNT = 11;
-const CONNECTOR = 'to|through|until|and';
-const DAY = '\\d\\d?(?:st|nd|rd|th)?\\b';
-const RANGE_PATTERN = new RegExp(`^(between )?(.+?) (${CONNECTOR}) (.+)$`);
+const CONNECTOR = /to|through|until|and/;
+const DAY = /\d\d?(?:st|nd|rd|th)?\b/;
+const RANGE_PATTERN = regex`^(between )?(.+?) (${CONNECTOR}) (.+)$`;
 
 /** Each restores what a short form omits. A dash is not a word, so "june-august" arrives as "june august". */
 const SHORT_FORMS: [RegExp, string][] = [
   [
-    new RegExp(
-      `^(between )?(${MONTH}) (${DAY}) (?:(?:${CONNECTOR}) )?(${DAY})`,
-    ),
+    regex`^(between )?(${MONTH}) (${DAY}) (?:${CONNECTOR} )?(${DAY})`,
     '$1$2 $3 to $2 $4',
-  ],
-  [
-    new RegExp(`^((?:${MONTH})(?: ${DAY})?(?: 20\\d\\d)?) (?=(?:${MONTH})\\b)`),
-    '$1 to ',
-  ],
-  [
-    /^(q\d) (?=q\d)|^(20\d\d) (?=20\d\d$)|^([\d/]+\/\d+) (?=\d+\/)/,
-    '$1$2$3 to ',
-  ],
+  ], // june 1-15
+  [regex`^(${MONTH}(?: ${DAY})?(?: 20\d\d)?) (?=${MONTH})`, '$1 to '], // june-august
+  [/^(q\d) (?=q\d)/, '$1 to '], // q1-q3
+  [/^(20\d\d) (?=20\d\d$)/, '$1 to '], // 2025-2026
+  [/^([\d/]+\/\d+) (?=\d+\/)/, '$1 to '], // 6/1-8/31
   [/^(20\d\d) (ytd|year to date)$/, '$1'],
 ];
 

@@ -1,18 +1,21 @@
 import {
-  addDaysToIsoDate,
   countDaysBetween,
   getIsoYear,
-  getLocalNoon,
+  getWeekdayOnOrAfter,
+  splitIsoDate,
   type IsoDate,
 } from '../../common/isoDate';
+import { parseWeekday, WEEKDAY } from '../../language/dateWords';
+import { regex } from '../../language/patterns';
 import type { Tense } from '../assistantQuery';
 import {
+  addUnits,
+  buildDayPeriod,
   buildMonthsPeriod,
   getEnclosingPeriod,
   type Period,
 } from './calendarUnits';
-import { WEEKDAY } from './periodWords';
-import { buildDayPeriod, readAnnualPeriod } from './readAnnualPeriod';
+import { readAnnualPeriod } from './readAnnualPeriod';
 import { readRelativePeriod } from './readRelativePeriod';
 
 export interface PeriodContext {
@@ -22,15 +25,12 @@ export interface PeriodContext {
   tense: Tense;
 }
 
-const YEAR = '20[1-9]\\d|(?:last|this|next) years?';
-const YEAR_LAST_PATTERN = new RegExp(`^(.+?) (?:of |in )?(${YEAR})$`);
-const YEAR_FIRST_PATTERN = new RegExp(`^(${YEAR}) (?:in )?(.+)$`);
-const WEEKDAY_PATTERN = new RegExp(
-  `^(${WEEKDAY})(?: (?:morning|afternoon|evening|night))?$`,
-);
-const WEEKDAY_PREFIX_PATTERN = new RegExp(
-  `^(${WEEKDAY}) (?=.*\\d)(?!20\\d\\d$)`,
-);
+const YEAR = /20[1-9]\d|(?:last|this|next) years?/;
+const YEAR_LAST_PATTERN = regex`^(.+?) (?:of |in )?(${YEAR})$`;
+const YEAR_FIRST_PATTERN = regex`^(${YEAR}) (?:in )?(.+)$`;
+const WEEKDAY_PATTERN = regex`^(${WEEKDAY})(?: (?:morning|afternoon|evening|night))?$`;
+/** Matches the redundant weekday of "friday jan 15". */
+const WEEKDAY_PREFIX_PATTERN = regex`^${WEEKDAY} (?=.*\d)(?!20\d\d$)`;
 
 function parseYear(text: string, today: IsoDate): number {
   return (
@@ -54,11 +54,11 @@ function readNumericPeriod(phrase: string): Period | undefined {
   }
   const [year, month, day] = isoText.split('-').map(Number);
   if (day !== undefined) {
-    return buildDayPeriod(year, month - 1, day);
+    return buildDayPeriod(year, month, day);
   }
   return month
-    ? buildMonthsPeriod(year, month - 1, 1)
-    : buildMonthsPeriod(year, 0, 12);
+    ? buildMonthsPeriod(year, month, 1)
+    : buildMonthsPeriod(year, 1, 12);
 }
 
 function readPeriodWithYear(
@@ -76,27 +76,18 @@ function readPeriodWithYear(
 
 /** Returns the occurrences of a weekday, a day of the month or an annual period around `date`, in order. */
 function listOccurrences(name: string, date: IsoDate): Period[] {
-  const year = getIsoYear(date);
+  const { year, month } = splitIsoDate(date);
   const weekday = WEEKDAY_PATTERN.exec(name)?.[1];
   const dayOfMonth = /^the (\d\d?)(?:st|nd|rd|th)$/.exec(name)?.[1];
   const annualPeriod = readAnnualPeriod(name);
   return [-2, -1, 0, 1].flatMap(offset => {
     if (weekday) {
-      const dayIndex = WEEKDAY.split('|').findIndex(fullName =>
-        fullName.startsWith(weekday),
-      );
       const monday = getEnclosingPeriod(date, 'week').from;
-      return getEnclosingPeriod(
-        addDaysToIsoDate(monday, offset * 7 + dayIndex),
-        'day',
-      );
+      const day = getWeekdayOnOrAfter(monday, parseWeekday(weekday));
+      return getEnclosingPeriod(addUnits(day, offset, 'week'), 'day');
     }
     const period = dayOfMonth
-      ? buildDayPeriod(
-          year,
-          getLocalNoon(date).getMonth() + offset,
-          Number(dayOfMonth),
-        )
+      ? buildDayPeriod(year, month + offset, Number(dayOfMonth))
       : annualPeriod?.(year + offset);
     return period ?? [];
   });

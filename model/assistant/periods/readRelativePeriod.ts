@@ -1,17 +1,16 @@
 import { addDaysToIsoDate, type IsoDate } from '../../common/isoDate';
+import { NUMBER_WORD, parseCount } from '../../language/numberWords';
+import { regex } from '../../language/patterns';
 import {
   addUnits,
   getEnclosingPeriod,
   type Period,
   type Unit,
 } from './calendarUnits';
-import { NUMBER_WORD } from './periodWords';
 
 const UNIT_PATTERN =
   /\b(?:calendar |tax )?(day|weekend|week|month|quarter|year)s?\b/;
-const COUNT_PATTERN = new RegExp(
-  `\\b([1-9]\\d{0,2}|${NUMBER_WORD}|(?:a )?couple(?: of)?|a)\\b`,
-);
+const COUNT_PATTERN = regex`\b([1-9]\d{0,2}|${NUMBER_WORD}|(?:a )?couple(?: of)?|a)\b`;
 
 const SYNONYMS: [RegExp, string][] = [
   [/^(today|tonight|this (morning|afternoon|evening))$/, 'this day'],
@@ -23,12 +22,6 @@ const SYNONYMS: [RegExp, string][] = [
   [/^qtd$/, 'quarter to date'],
   [/^mtd$/, 'month to date'],
 ];
-
-function parseCount(text: string): number {
-  return text.includes('couple')
-    ? 2
-    : Number(text) || NUMBER_WORD.split('|').indexOf(text) + 1 || 1;
-}
 
 /** Returns how many units from the current one `form` is, or undefined if it names no single unit. */
 function findUnitOffset(form: string, count: number): number | undefined {

@@ -1,15 +1,13 @@
-import { isExists } from 'date-fns/isExists';
-import type { IsoDate } from '../../common/isoDate';
+import { buildIsoDate, type IsoDate } from '../../common/isoDate';
+import { parseMonth, WEEKDAY } from '../../language/dateWords';
+import { regex } from '../../language/patterns';
 
 export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MAX_DATE_LENGTH = 60;
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
-const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]*\s+/;
+const WEEKDAY_PATTERN = regex`^${WEEKDAY}[.,]*\s+`;
+/** Matches `t01:39:54z`, ` 19:56:39 edt` and `, at 8:00 pm`. */
 const TIME_PATTERN =
   /(t|,?\s+(at\s+)?)\d{1,2}:\d\d[\d:.]*\s*([ap]m)?\s*[a-z]{0,4}([+-][\d:]+)?$/;
 const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)\b/;
@@ -31,28 +29,22 @@ function splitDateParts(text: string): string[] | undefined {
   return DATE_PARTS_PATTERN.exec(dateText)?.slice(1);
 }
 
-/** Returns 1 to 12 for a month's name or abbreviation, and 0 for any other `text`. */
-function parseMonthName(text: string): number {
-  return text.length < 3
-    ? 0
-    : MONTH_NAMES.findIndex(name => name.startsWith(text)) + 1;
-}
-
-function buildIsoDate(
+function joinDateParts(
   yearText: string,
   monthText: string,
   dayText: string,
 ): IsoDate | null {
   const century = yearText < '70' ? '20' : '19';
   const year = yearText.length === 2 ? century + yearText : yearText;
-  const month = parseMonthName(monthText) || Number(monthText);
-  const isValid =
-    year.length === 4 &&
-    dayText.length <= 2 &&
-    isExists(Number(year), month - 1, Number(dayText));
-  return isValid
-    ? `${year}-${String(month).padStart(2, '0')}-${dayText.padStart(2, '0')}`
-    : null;
+  const month = parseMonth(monthText) || Number(monthText);
+  const hasDateShape =
+    /^[1-9]\d{3}$/.test(year) &&
+    month >= 1 &&
+    month <= 12 &&
+    dayText.length <= 2;
+  return (
+    (hasDateShape && buildIsoDate(Number(year), month, Number(dayText))) || null
+  );
 }
 
 /**
@@ -65,18 +57,18 @@ export function parseDateText(text: string, order: DateOrder): IsoDate | null {
     return null;
   }
   const [first, second, third] = parts;
-  if (parseMonthName(first)) {
-    return buildIsoDate(third, first, second);
+  if (parseMonth(first)) {
+    return joinDateParts(third, first, second);
   }
   if (first.length === 4) {
-    return buildIsoDate(first, second, third);
+    return joinDateParts(first, second, third);
   }
-  if (parseMonthName(second) || order === 'dayFirst') {
-    return buildIsoDate(third, second, first);
+  if (parseMonth(second) || order === 'dayFirst') {
+    return joinDateParts(third, second, first);
   }
   return order === 'monthFirst'
-    ? buildIsoDate(third, first, second)
-    : buildIsoDate(first, second, third);
+    ? joinDateParts(third, first, second)
+    : joinDateParts(first, second, third);
 }
 
 export function isDateText(text: string): boolean {

@@ -2,12 +2,11 @@ import { normalizeText } from '../../common/textSearch';
 import { categorizeEntry } from '../../money/categorizeEntry';
 import {
   CATEGORIES_BY_KIND,
+  ENTRY_KINDS,
   type Category,
   type EntryKind,
   type TravelType,
 } from '../../money/moneyEntry';
-
-const ENTRY_KINDS: EntryKind[] = ['income', 'expense'];
 
 const KIND_PATTERNS: Record<EntryKind, RegExp> = {
   income:

@@ -1,16 +1,16 @@
+import { MONTH } from '../../language/dateWords';
+import { regex } from '../../language/patterns';
 import type { CellGetter, KnownLayout } from '../knownLayouts';
 
 const UNSETTLED_STATUS_PATTERN =
   /fail|denied|declined|revers|cancel|pending|expired|removed|unclaimed|void|unpaid|not paid|owed|waiting/i;
 const DOLLAR_CURRENCY_PATTERN = /^(usd|us\$|\$|(us )?dollars?)?$/i;
 
-const TOTAL_QUALIFIER =
-  '(for|grand|sub|running|net|income|expenses?|credits|debits|ytd|q[1-4]|\\d{4}|(week|month|quarter|year)(ly)?|' +
-  'jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sept?(ember)?|oct(ober)?|(nov|dec)(ember)?)';
-const TOTAL_PATTERN = new RegExp(
-  `^(${TOTAL_QUALIFIER}[ -]?){0,3}(totals?|sum)( ${TOTAL_QUALIFIER}){0,3}:?$`,
-  'i',
-);
+const TOTAL_QUALIFIER = regex`
+  for|grand|sub|running|net|income|expenses?|credits|debits|ytd|q[1-4]|\d{4}
+  |(week|month|quarter|year)(ly)?|${MONTH}`;
+/** Matches `subtotal`, `march total` and `total for q1:`. */
+const TOTAL_PATTERN = regex`^(${TOTAL_QUALIFIER}[ -]?){0,3}(totals?|sum)( ${TOTAL_QUALIFIER}){0,3}:?$`;
 const BALANCE_PATTERN =
   /^((beginning|opening|starting|ending|closing) balance|balance (brought |carried )?forward)/i;
 
@@ -24,7 +24,7 @@ const TRANSFER_PATTERNS = [
 
 /** Returns whether `text` labels a total or a balance: `March total`, but not `Total Wine`. */
 export function isTotalLabel(text: string): boolean {
-  return TOTAL_PATTERN.test(text) || BALANCE_PATTERN.test(text);
+  return TOTAL_PATTERN.test(text.toLowerCase()) || BALANCE_PATTERN.test(text);
 }
 
 /** Returns whether `note` describes money moved between the user's own accounts. */

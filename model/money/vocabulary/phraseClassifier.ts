@@ -1,7 +1,7 @@
 import { normalizeText } from '../../common/textSearch';
 
 /** Comma-separated phrases that suggest one label, by strength of evidence. */
-export interface PhraseLists {
+interface PhraseLists {
   /** Wins even after "for" or "at": "guitar lesson", "venmo for tips". */
   decisive: string;
   /** Names what was bought or sold. */

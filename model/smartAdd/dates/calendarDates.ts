@@ -1,18 +1,11 @@
 /** Dates that name a month: "Oct. 15th", "4th of July", "3/12", "2027-03-12". */
-import { strict as chrono } from 'chrono-node/en';
-import { getIsoYear, type IsoDate } from '../../common/isoDate';
-import { regex } from '../patterns';
+import { buildIsoDate, getIsoYear, type IsoDate } from '../../common/isoDate';
+import { MONTH, MONTH_WORDS, WEEKDAY } from '../../language/dateWords';
+import { parseDateParts } from '../../language/parseDateParts';
+import { regex } from '../../language/patterns';
 import type { Sentence } from '../Sentence';
-import { MONTH, WEEKDAY } from '../vocabulary';
-import { buildIsoDate, findNextOccurrence } from './dateArithmetic';
 import { findDatePhrases, type DatePhrase } from './DatePhrase';
-
-// chrono drops February 29 unless its reference date is in a leap year.
-const LEAP_YEAR_REFERENCE = new Date(2028, 5, 15);
-
-const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
-  ' ',
-);
+import { findNextOccurrence } from './findNextOccurrence';
 
 export const ORDINAL = regex`
   \b(?:\d\d?(?:st|nd|rd|th)
@@ -26,51 +19,51 @@ const YEAR = /,? ((?:19[5-9]|20[2-9])\d|'\d\d)\b(?!-\d)/;
 const NOT_AFTER_NAME_MARKER = /(?<!\bwith |\bw\/ ?|\band |[&+] ?)/;
 const NOT_IN_NUMBER = /(?<![\w$:/]|\d[.-])/;
 
+/** Matches the month of "oct15". */
+const UNSPACED_MONTH = new RegExp(`\\b(?:${MONTH_WORDS.join('|')})(?=\\d)`);
+
 const MONTH_DAY_PATTERN = regex`
-  ${NOT_AFTER_NAME_MARKER}(${MONTH}|\b(?:jan|feb|mar|apr|may|june?|july?|aug|sept?|oct|nov|dec)(?=\d))
+  ${NOT_AFTER_NAME_MARKER}(${MONTH}|${UNSPACED_MONTH})
   \.? ?(?:the )?(${DAY})${YEAR}?`;
+// In "at 8 March 12", the day is the number after the month.
 const DAY_MONTH_PATTERN = regex`
   ${NOT_IN_NUMBER}(${DAY})(?: of)?[ -](${MONTH})(?!\.? ${DAY}(?! ?- ?\d| to | till? ))${YEAR}?`;
 
-// With a hyphen and no year, "3-14" is a date but "8-11" is a range of times.
+/** Matches "2027-03-12", "3-12-27" and "3.12.2027". */
+const DATE_WITH_YEAR = regex`
+  \d{4}[/-]\d\d?[/-]\d\d?
+  |(?:\d\d?-\d\d?-|\d\d?\.\d\d?\.)(?:\d{4}|\d\d)`;
+const SLASHED_DATE = /\d\d?\/\d\d?(?:\/\d{4}|\/\d\d)?/;
+/** Matches "3-14", whose day is too high for a range of times such as "8-11". */
+const HYPHENATED_DATE = regex`(?:0?\d|1[0-2])-(?:1[3-9]|[23]\d)(?!${TIME_SUFFIX})`;
+/** Matches the "3-12" of "fri 3-12 at 8pm", but not the "7-10" of "fri 7-10 6:30 load in". */
+const DATE_BEFORE_SET_TIME = regex`
+  (?<=${WEEKDAY},? |^)\d\d?[.-]\d\d?(?= (?:at |from )?\d\d?(?:${TIME_SUFFIX}|-\d))
+  (?! \S+ (?:load|call|sound|doors|set ?up|arriv))`;
 const NUMERIC_PATTERN = regex`
-  ${NOT_IN_NUMBER}(?:
-    \d{4}[/-]\d\d?[/-]\d\d?
-    |\d\d?/\d\d?(?:/\d{4}|/\d\d)?
-    |\d\d?-\d\d?-(?:\d{4}|\d\d)
-    |\d\d?\.\d\d?\.(?:\d{4}|\d\d)
-    |(?:0?\d|1[0-2])-(?:1[3-9]|[23]\d)(?!${TIME_SUFFIX})
-    |(?<=${WEEKDAY},? |^)\d\d?[.-]\d\d?(?= (?:at |from )?\d\d?(?:${TIME_SUFFIX}|-\d))
-      (?! \S+ (?:load|call|sound|doors|set ?up|arriv))
-  )(?![\d/])`;
+  ${NOT_IN_NUMBER}
+  (?:${DATE_WITH_YEAR}|${SLASHED_DATE}|${HYPHENATED_DATE}|${DATE_BEFORE_SET_TIME})(?![\d/])`;
 
 /** Returns the date that `text` names. Without a year, that is its next occurrence. */
 function resolveDate(text: string, today: IsoDate): IsoDate | undefined {
-  const [result] = chrono.parse(text, LEAP_YEAR_REFERENCE);
-  if (!result?.start.isCertain('day')) {
+  const parts = parseDateParts(text);
+  if (!parts) {
     return undefined;
   }
-  const date = result.start.date();
-  const buildDateInYear = (year: number): IsoDate | undefined =>
-    buildIsoDate(year, date.getMonth() + 1, date.getDate());
-  return result.start.isCertain('year')
-    ? buildDateInYear(date.getFullYear())
-    : findNextOccurrence(today, yearOffset =>
-        buildDateInYear(getIsoYear(today) + yearOffset),
-      );
+  const { year, month, day } = parts;
+  return year === null
+    ? findNextOccurrence(today, yearOffset =>
+        buildIsoDate(getIsoYear(today) + yearOffset, month, day),
+      )
+    : buildIsoDate(year, month, day);
 }
 
 /** Returns the number of an ORDINAL, or undefined if no month has that day. */
 export function parseOrdinal(ordinal: string): number | undefined {
-  return chrono.parseDate(`jan ${ordinal}`, LEAP_YEAR_REFERENCE)?.getDate();
+  return parseDateParts(`jan ${ordinal}`)?.day;
 }
 
-/** Returns 1 for any spelling of January, up to 12 for December. */
-export function parseMonth(name: string): number {
-  return MONTH_PREFIXES.indexOf(name.slice(0, 3)) + 1;
-}
-
-/** chrono gets each phrase alone, because in "July 17, 6 to 9" it would read on into the times. */
+/** Each phrase is parsed alone, because in "July 17, 6 to 9" chrono would read on into the times. */
 export function findCalendarDates(
   sentence: Sentence,
   today: IsoDate,

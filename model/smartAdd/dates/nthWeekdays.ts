@@ -1,45 +1,59 @@
 /** Weekdays counted within a month: "first Friday of April", "last Sat in June". */
-import { addDaysToIsoDate, type IsoDate } from '../../common/isoDate';
-import { regex } from '../patterns';
-import type { Sentence } from '../Sentence';
-import { MONTH, WEEKDAY } from '../vocabulary';
-import { ORDINAL, parseMonth, parseOrdinal } from './calendarDates';
 import {
-  buildIsoDate,
-  findNextOccurrence,
+  addDaysToIsoDate,
+  getFirstOfMonth,
   getWeekdayOnOrAfter,
-  parseWeekday,
+  splitIsoDate,
   WEEK_DAYS,
-} from './dateArithmetic';
+  type IsoDate,
+} from '../../common/isoDate';
+import {
+  MONTH,
+  parseMonth,
+  parseWeekday,
+  WEEKDAY,
+} from '../../language/dateWords';
+import { regex } from '../../language/patterns';
+import type { Sentence } from '../Sentence';
+import { ORDINAL, parseOrdinal } from './calendarDates';
 import { findDatePhrases, type DatePhrase } from './DatePhrase';
+import { findNextOccurrence } from './findNextOccurrence';
 
-const PATTERN = regex`(${ORDINAL}|\blast) (${WEEKDAY}) (?:of|in) (?:(${MONTH})|the month)`;
+const NTH_WEEKDAY_PATTERN = regex`(${ORDINAL}|\blast) (${WEEKDAY}) (?:of|in) (?:(${MONTH})|the month)`;
+
+/** Returns undefined if the month has too few of `weekday`. */
+function getNthWeekday(
+  year: number,
+  month: number,
+  ordinal: string,
+  weekday: number,
+): IsoDate | undefined {
+  const nextMonthStart = getFirstOfMonth(year, month + 1);
+  const weekStart =
+    ordinal === 'last'
+      ? addDaysToIsoDate(nextMonthStart, -WEEK_DAYS)
+      : addDaysToIsoDate(
+          getFirstOfMonth(year, month),
+          ((parseOrdinal(ordinal) ?? 1) - 1) * WEEK_DAYS,
+        );
+  const date = getWeekdayOnOrAfter(weekStart, weekday);
+  return date < nextMonthStart ? date : undefined;
+}
 
 export function findNthWeekdays(
   sentence: Sentence,
   today: IsoDate,
 ): DatePhrase[] {
-  const [year, currentMonth] = today.split('-').map(Number);
+  const { year, month: currentMonth } = splitIsoDate(today);
   return findDatePhrases(
     sentence,
-    PATTERN,
-    ({ groups: [ordinal, weekday, monthName] }) => {
-      // The last week of a month is the week before the first of the next.
-      const isLast = ordinal === 'last';
-      const weekIndex = isLast ? -1 : (parseOrdinal(ordinal) ?? 1) - 1;
-      return findNextOccurrence(today, offset => {
+    NTH_WEEKDAY_PATTERN,
+    ({ groups: [ordinal, weekday, monthName] }) =>
+      findNextOccurrence(today, offset => {
         const month = monthName
           ? parseMonth(monthName) + 12 * offset
           : currentMonth + offset;
-        const firstDate = buildIsoDate(year, isLast ? month + 1 : month, 1);
-        return (
-          firstDate &&
-          getWeekdayOnOrAfter(
-            addDaysToIsoDate(firstDate, weekIndex * WEEK_DAYS),
-            parseWeekday(weekday),
-          )
-        );
-      });
-    },
+        return getNthWeekday(year, month, ordinal, parseWeekday(weekday));
+      }),
   );
 }

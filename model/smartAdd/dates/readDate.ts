@@ -1,17 +1,17 @@
-import type { IsoDate } from '../../common/isoDate';
+import { getWeekday, type IsoDate } from '../../common/isoDate';
+import { WEEKDAY } from '../../language/dateWords';
+import { regex } from '../../language/patterns';
 import {
   isInsideVenueName,
   isInVenueClause,
   precedesVenueNoun,
   startsVenueName,
 } from '../names/nameContext';
-import { regex } from '../patterns';
 import type { Sentence } from '../Sentence';
-import { EVENT_NOUN, WEEKDAY } from '../vocabulary';
+import { EVENT_NOUN } from '../vocabulary';
 import { findCalendarDates } from './calendarDates';
-import { getWeekday } from './dateArithmetic';
 import type { DatePhrase } from './DatePhrase';
-import { findHolidays } from './holidays';
+import { findHolidays } from './holidayDates';
 import { findNthWeekdays } from './nthWeekdays';
 import {
   findDaysOfMonth,

@@ -1,36 +1,37 @@
 /** Dates that count from today: "tmrw", "next Fri", "in two weeks", "the 14th". */
-import { casual as chrono } from 'chrono-node/en';
 import {
   addDaysToIsoDate,
-  getLocalIsoDate,
-  getLocalNoon,
-  type IsoDate,
-} from '../../common/isoDate';
-import { precedesNameWord } from '../names/nameContext';
-import { buildWordPattern, regex } from '../patterns';
-import type { Sentence } from '../Sentence';
-import { WEEKDAY } from '../vocabulary';
-import { ORDINAL, parseOrdinal } from './calendarDates';
-import {
   buildIsoDate,
-  findNextOccurrence,
   getWeekday,
   getWeekdayOnOrAfter,
-  parseWeekday,
+  splitIsoDate,
   WEEK_DAYS,
-} from './dateArithmetic';
+  type IsoDate,
+} from '../../common/isoDate';
+import { parseWeekday, WEEKDAY } from '../../language/dateWords';
+import { NUMBER_WORD, parseCount } from '../../language/numberWords';
+import { buildWordPattern, regex } from '../../language/patterns';
+import { precedesNameWord } from '../names/nameContext';
+import type { Sentence } from '../Sentence';
+import { ORDINAL, parseOrdinal } from './calendarDates';
 import { findDatePhrases, type DatePhrase } from './DatePhrase';
+import { findNextOccurrence } from './findNextOccurrence';
 
 const TODAY = regex`
   ${buildWordPattern('today tonight tonite 2nite 2night 2day tdy')}|\bthis (?:morning|afternoon|evening|eve)\b`;
 const TOMORROW = buildWordPattern(
   'tomm?orr?ow tmrw? tmw tmro tomo tomrw 2morrow 2moro',
 );
-const COUNT = /\b(?:\d\d?|a|one|two|three|four|five|six|ten)/;
+// In "at 8 day after tomorrow", the number is a time.
+const COUNT = regex`\b(?:a|(?:\d\d?|${NUMBER_WORD}|(?:a )?couple(?: of)?)(?! day after))`;
 
+/** Captures the count and unit of "three days from", and any form of "tomorrow". */
 const DAY_PATTERN = regex`
   (?:(?:(${COUNT}) )?\b(day|week)s? (?:from|after) )?(?:${TODAY}|(${TOMORROW}))`;
-const INTERVAL_PATTERN = regex`\bin ${COUNT} (?:day|week)s?\b|${COUNT} (?:day|week)s? from now`;
+const INTERVAL_PATTERNS = [
+  regex`\bin (${COUNT}) (day|week)s?\b`,
+  regex`(${COUNT}) (day|week)s? from now`,
+];
 /** Captures the count and unit of "two weeks from", a prefix, the weekday and a suffix. */
 const WEEKDAY_PATTERN = regex`
   (?:(?:(${COUNT}) )?\b(week)s? from )?
@@ -42,15 +43,11 @@ const ORDINAL_PATTERN = regex`
   (?:(${WEEKDAY})\.?,? )?(the )?(${ORDINAL})( of next month)?
   (?! (?:annual|anniversary|ave|avenue|bday|birthday|floor|grade|reunion|set|st|street|time)\b)`;
 
+const UNIT_DAYS: Partial<Record<string, number>> = { day: 1, week: WEEK_DAYS };
+
 /** Adds `count` of `unit`, "day" or "week", to `date`. An empty `unit` adds nothing. */
 function addInterval(date: IsoDate, count: string, unit: string): IsoDate {
-  const text = `in ${count || 1} ${unit}`;
-  return (unit && resolveInterval(text, date)) || date;
-}
-
-function resolveInterval(text: string, from: IsoDate): IsoDate | undefined {
-  const date = chrono.parseDate(text, getLocalNoon(from));
-  return date ? getLocalIsoDate(date) : undefined;
+  return addDaysToIsoDate(date, parseCount(count) * (UNIT_DAYS[unit] ?? 0));
 }
 
 /** "Next Friday" is the Friday of next week, and a week starts on Monday. */
@@ -98,8 +95,10 @@ export function findIntervals(
   sentence: Sentence,
   today: IsoDate,
 ): DatePhrase[] {
-  return findDatePhrases(sentence, INTERVAL_PATTERN, ({ text }) =>
-    resolveInterval(text, today),
+  return INTERVAL_PATTERNS.flatMap(pattern =>
+    findDatePhrases(sentence, pattern, ({ groups: [count, unit] }) =>
+      addInterval(today, count, unit),
+    ),
   );
 }
 
@@ -132,7 +131,7 @@ export function findDaysOfMonth(
   sentence: Sentence,
   today: IsoDate,
 ): DatePhrase[] {
-  const [year, month] = today.split('-').map(Number);
+  const { year, month } = splitIsoDate(today);
   return findDatePhrases(sentence, ORDINAL_PATTERN, match => {
     const [weekday, article, ordinal, nextMonth] = match.groups;
     const day = parseOrdinal(ordinal);

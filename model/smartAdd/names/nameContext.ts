@@ -1,5 +1,5 @@
 /** Tests that tell a date or a number from the same word in a name, such as Ruby Tuesday or Pier 39. */
-import { buildWordPattern, regex } from '../patterns';
+import { buildWordPattern, regex } from '../../language/patterns';
 import type { Sentence, Span } from '../Sentence';
 import { STOP_WORD, VENUE_NOUN } from '../vocabulary';
 

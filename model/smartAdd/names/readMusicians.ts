@@ -1,5 +1,5 @@
 /** The players: "w/ Dana & Marcus", "me and Priya", "Theo on keys". */
-import { buildWordPattern, regex } from '../patterns';
+import { buildWordPattern, regex } from '../../language/patterns';
 import { joinSpans, type Sentence, type Span } from '../Sentence';
 import { INSTRUMENT, STOP_WORD, STYLE_WORD, VENUE_NOUN } from '../vocabulary';
 

@@ -1,15 +1,14 @@
 /** A venue that no word introduces: "Oak Street Tavern - Fri 9pm", "sat 8 blue room". */
-import { buildWordPattern, regex } from '../patterns';
+import { MONTH, WEEKDAY } from '../../language/dateWords';
+import { buildWordPattern, regex } from '../../language/patterns';
 import type { Match, Sentence } from '../Sentence';
 import {
   EVENT_NOUN,
   INSTRUMENT,
-  MONTH,
   PROSE_WORD,
   STOP_WORD,
   STYLE_WORD,
   VENUE_NOUN,
-  WEEKDAY,
 } from '../vocabulary';
 
 const PART_OF_DAY = buildWordPattern(

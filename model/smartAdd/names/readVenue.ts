@@ -1,12 +1,12 @@
 /** A venue that a word introduces: "at The Lantern", "@ kettle & cork", "Venue: Pier 17". */
-import { buildWordPattern, regex } from '../patterns';
+import { WEEKDAY } from '../../language/dateWords';
+import { buildWordPattern, regex } from '../../language/patterns';
 import { joinSpans, type Match, type Sentence, type Span } from '../Sentence';
 import {
   CONNECTIVE,
   EVENT_NOUN,
   STOP_WORD,
   VENUE_NOUN,
-  WEEKDAY,
   WEEKDAY_ABBREVIATION,
 } from '../vocabulary';
 import { precedesVenueNoun, VENUE_MARKER } from './nameContext';

@@ -1,7 +1,10 @@
-import { buildClockTime, type ClockTime } from '../../common/clockTime';
-import { countMinutesUntil } from '../../shows/clockMinutes';
-import { regex } from '../patterns';
-import { NUMBER_WORD, parseNumberWord } from '../vocabulary';
+import {
+  buildClockTime,
+  countMinutesUntil,
+  type ClockTime,
+} from '../../common/clockTime';
+import { NUMBER_WORD, parseNumberWord } from '../../language/numberWords';
+import { regex } from '../../language/patterns';
 
 /** The times that a written time can mean. They are equal when it says am or pm. */
 export interface ClockReading {
@@ -17,13 +20,18 @@ const MINUTES_BY_WORD: Record<string, number> = {
   forty: 45,
 };
 
+const NOON_OR_MIDNIGHT =
+  /(?:12(?::00)? ?)?(?:noon|midnight|midnite|mid\b(?!-))/;
+const FRACTION_OF_HOUR = /half past |quarter (?:past|after|to|till?) /;
+const DIGIT_TIME = /\d\d?(?:[:.h]?\d\d)?/;
+const SPELLED_TIME = regex`${NUMBER_WORD}(?:[ -](?:fifteen|thirty|forty[ -]five))?`;
+const MERIDIEM =
+  / ?[ap]\.?m\b\.?|a\b| ?p\b| in the (?:morning|afternoon|evening)| at night/;
+
 /** Matches "8", "730", "7.30", "9p", "8:00 P.M.", "19:30", "eight thirty" and "noon". */
 export const TIME = regex`
-  (?:
-    (?:12(?::00)? ?)?(?:noon|midnight|midnite|mid\b(?!-))
-    |(?:half past |quarter (?:past|after|to|till?) )?(?:\d\d?(?:[:.h]?\d\d)?|${NUMBER_WORD}(?:[ -](?:fifteen|thirty|forty[ -]five))?)
-    (?: ?o'?clock)?(?: ?[ap]\.?m\b\.?|a\b| ?p\b| in the (?:morning|afternoon|evening)| at night)?
-  )(?:[ -]?ish)?(?![\w'])`;
+  (?:${NOON_OR_MIDNIGHT}|${FRACTION_OF_HOUR}?(?:${DIGIT_TIME}|${SPELLED_TIME})(?: ?o'?clock)?${MERIDIEM}?)
+  (?:[ -]?ish)?(?![\w'])`;
 
 function parseHourAndMinute(text: string): [hour: number, minute: number] {
   const [, hourDigits, minuteDigits] =

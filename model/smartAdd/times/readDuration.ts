@@ -1,24 +1,20 @@
-import { casual as chrono } from 'chrono-node/en';
-import { MINUTE_MS } from '../../common/isoDate';
-import { DAY_MINUTES } from '../../shows/clockMinutes';
+import { DAY_MINUTES } from '../../common/clockTime';
+import { NUMBER_WORD, parseCount } from '../../language/numberWords';
+import { regex } from '../../language/patterns';
 import type { Sentence } from '../Sentence';
 
-const DURATION_PATTERN =
-  /\bfor ((?:\d{1,3}(?:\.\d)?|an|one|two|three|four|five) ?(?:hours?|hrs?|min(?:ute)?s?))\b/;
-
-// No daylight-saving change is near this date in any time zone.
-const REFERENCE_DATE = new Date(2027, 0, 5);
+/** Captures the count and the unit of "for 90 min" or "for three hours". */
+const DURATION_PATTERN = regex`\bfor (\d{1,3}(?:\.\d)?|an|${NUMBER_WORD}(?= h)) ?(hours?|hrs?|min(?:ute)?s?)\b`;
 
 /** Takes a length such as "for 3 hours" from `sentence`. */
 export function readDurationMinutes(sentence: Sentence): number | null {
   const [match] = sentence.findMatches(DURATION_PATTERN);
-  const end =
-    match && chrono.parseDate(`in ${match.groups[0]}`, REFERENCE_DATE);
-  if (!end) {
+  if (!match) {
     return null;
   }
+  const [count, unit] = match.groups;
   const minutes = Math.round(
-    (end.getTime() - REFERENCE_DATE.getTime()) / MINUTE_MS,
+    parseCount(count) * (unit.startsWith('h') ? 60 : 1),
   );
   if (minutes >= DAY_MINUTES) {
     return null;

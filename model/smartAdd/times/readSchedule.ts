@@ -1,5 +1,4 @@
-import type { ClockTime } from '../../common/clockTime';
-import { addMinutesToClockTime } from '../../shows/clockMinutes';
+import { addMinutesToClockTime, type ClockTime } from '../../common/clockTime';
 import type { PlannedItem } from '../../shows/showPlan';
 import type { Sentence } from '../Sentence';
 import { isExactReading, resolveAfter, resolveBefore } from './clockReading';

@@ -1,6 +1,6 @@
 /** The words beside a time that say what happens then: "load in at 5", "7pm doors". */
+import { regex } from '../../language/patterns';
 import { isSecondVenueWord } from '../names/nameContext';
-import { regex } from '../patterns';
 import { joinSpans, type Sentence, type Span } from '../Sentence';
 import { VENUE_NOUN } from '../vocabulary';
 import { UNTIL, type TimePhrase } from './timePhrases';

@@ -1,8 +1,8 @@
 import { splitClockTime, type ClockTime } from '../../common/clockTime';
-import type { IsoDate } from '../../common/isoDate';
-import { getWeekday, parseWeekday } from '../dates/dateArithmetic';
+import { getWeekday, type IsoDate } from '../../common/isoDate';
+import { parseWeekday } from '../../language/dateWords';
+import { buildWordPattern } from '../../language/patterns';
 import { isInsideVenueName, startsVenueName } from '../names/nameContext';
-import { buildWordPattern } from '../patterns';
 import { Sentence } from '../Sentence';
 import type { ClockReading } from './clockReading';
 

@@ -1,3 +1,5 @@
+import { NUMBER_WORD } from '../../language/numberWords';
+import { regex } from '../../language/patterns';
 import {
   isInsideVenueName,
   isInVenueClause,
@@ -5,9 +7,7 @@ import {
   precedesNameWord,
   precedesVenueNoun,
 } from '../names/nameContext';
-import { regex } from '../patterns';
 import type { Match, Sentence } from '../Sentence';
-import { NUMBER_WORD } from '../vocabulary';
 import { parseClockReading, TIME, type ClockReading } from './clockReading';
 
 /** A time, or a range such as "8-11" or "9 til midnight". */
@@ -24,11 +24,18 @@ const LATER_START = regex`(?: and | ?[&+] ?)(?=\d\d?(?!\d))${TIME}(?! ?-| to\b| 
 /** The 1 of "set 1 at 8". */
 const SET_NUMBER = /(?<=\bset )(?:[1-3]|one|two)(?: at |:? \d)/;
 
+/** Captures the end of "-11" and " til midnight", and nothing of " til late". */
+const RANGE_END = regex` ?(?:--?|~|to|${UNTIL}) ?(?:about |around )?(?:(${TIME})|close\b|late\b|\?)`;
+/** What follows the first number of "1,200", "3/12" and "2.5 hours". */
+const OTHER_NUMBER_SUFFIX =
+  /[,/]\d{3}|\/\d|(?:\.\d)? (?:hours?|hrs?|min(?:ute)?s?)\b/;
+const US_TIME_ZONE = / [ecmp][sd]?t\b/;
+
 /** Captures a start and an optional end, unless they belong to an amount, a date or a length. */
 const PHRASE_PATTERN = regex`
-  (?<![\w$#]|\d[:.,/])(?!${SET_NUMBER})(?:between (${TIME}) (?:and|&) (${TIME})|(${TIME}|\d\d?(?=to|til))
-  (?: ?(?:--?|~|to|${UNTIL}) ?(?:about |around )?(?:(${TIME})|close\b|late\b|\?)|${LATER_START})?)
-  (?![,/]\d{3}|/\d|(?:\.\d)? (?:hours?|hrs?|min(?:ute)?s?)\b)(?: [ecmp][sd]?t\b)?`;
+  (?<![\w$#]|\d[:.,/])(?!${SET_NUMBER})
+  (?:between (${TIME}) (?:and|&) (${TIME})|(${TIME}|\d\d?(?=to|til))(?:${RANGE_END}|${LATER_START})?)
+  (?!${OTHER_NUMBER_SUFFIX})${US_TIME_ZONE}?`;
 const SINGLE_TIME_PATTERN = regex`^${TIME}`;
 const SPELLED_HOUR_PATTERN = regex`^${NUMBER_WORD}$`;
 const PREPOSITION_PATTERN = /(?:\b(?:at|from|around|about)|[@~]) ?$/;

@@ -13,7 +13,8 @@ export function regex(
   return new RegExp(source.replace(/\n */g, ''));
 }
 
-/** Returns a pattern for any one of the whitespace-separated `words`, as a whole word. */
-export function buildWordPattern(words: string): RegExp {
-  return new RegExp(`\\b(?:${words.trim().split(/\s+/).join('|')})(?![\\w'])`);
+/** Returns a pattern for any one word of the whitespace-separated `wordLists`, as a whole word. */
+export function buildWordPattern(...wordLists: string[]): RegExp {
+  const words = wordLists.join(' ').trim().split(/\s+/);
+  return new RegExp(`\\b(?:${words.join('|')})(?![\\w'])`);
 }
