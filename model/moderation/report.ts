@@ -10,7 +10,13 @@ export const REPORT_REASONS = [
 
 export const reportSchema = z.object({
   target: z.object({
-    kind: z.enum(['message', 'gearPost', 'gearReply', 'profile']),
+    kind: z.enum([
+      'message',
+      'gearPost',
+      'gearReply',
+      'fillRequest',
+      'profile',
+    ]),
     id: idSchema,
   }),
   reason: z.enum(REPORT_REASONS, 'Choose a reason.'),

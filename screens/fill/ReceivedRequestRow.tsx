@@ -51,7 +51,7 @@ export function ReceivedRequestRow({
       {isOpen && <AnswerActions request={request} />}
       <OpenShowButton showId={request.showId} />
       <ReportAndBlockActions
-        target={{ kind: 'profile', id: senderId }}
+        target={{ kind: 'fillRequest', id: request.id }}
         author={{ id: senderId, name: senderName }}
       />
     </ExpandableRow>

@@ -18,6 +18,7 @@ const TITLES: Record<ReportTarget['kind'], string> = {
   message: 'Report this message',
   gearPost: 'Report this post',
   gearReply: 'Report this reply',
+  fillRequest: 'Report this request',
   profile: 'Report this profile',
 };
 

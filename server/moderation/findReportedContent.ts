@@ -25,6 +25,28 @@ async function findProfile(
   );
 }
 
+async function findFillRequest(
+  database: Database,
+  recipientId: string,
+  requestId: string,
+): Promise<ReportedContent | undefined> {
+  const request = await database
+    .selectFrom('fillRequests')
+    .innerJoin('fillRecipients', 'fillRecipients.requestId', 'fillRequests.id')
+    .select(['senderId', 'senderName', 'instrument', 'venueName', 'message'])
+    .where('fillRequests.id', '=', requestId)
+    .where('fillRecipients.userId', '=', recipientId)
+    .executeTakeFirst();
+  if (!request) {
+    return undefined;
+  }
+  const { senderId, senderName, instrument, venueName, message } = request;
+  return {
+    authorId: senderId,
+    text: joinDetails(senderName, instrument, venueName, message),
+  };
+}
+
 /**
  * Returns the author and text of a target, if `reporterId` is in its audience. Blocks are
  * ignored, so that an author cannot prevent a report by blocking the reporter.
@@ -45,6 +67,8 @@ export async function findReportedContent(
         .where('messages.id', '=', id)
         .where('chatMembers.userId', '=', reporterId)
         .executeTakeFirst();
+    case 'fillRequest':
+      return findFillRequest(database, reporterId, id);
     case 'gearPost':
       return database
         .selectFrom('gearPosts')

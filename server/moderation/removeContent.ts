@@ -3,6 +3,7 @@ import type { ReportTarget } from '../../model/moderation/report';
 import { buildUpsert } from '../../model/sync/change';
 import { lockChats } from '../chats/chatMembers';
 import { publishChat } from '../chats/chatViews';
+import { deleteFillRequest } from '../fill/fillRequestWrites';
 import { deleteGearPosts, deleteGearReplies } from '../gear/gearDeletion';
 import { removeNotifications } from '../notifications/removeNotifications';
 import { applyMutation } from '../sync/applyMutation';
@@ -24,6 +25,21 @@ async function deleteMessage(
     await publishChat(transaction, chat);
   }
   await removeNotifications(transaction, ['chatMessage'], chatIds);
+}
+
+async function removeFillRequest(
+  transaction: RecordTransaction,
+  requestId: string,
+): Promise<void> {
+  const request = await transaction.database
+    .selectFrom('fillRequests')
+    .selectAll()
+    .where('id', '=', requestId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (request) {
+    await deleteFillRequest(transaction, request);
+  }
 }
 
 /** Applies the reset as the user's own edit, which also updates the copies of their name. */
@@ -56,6 +72,8 @@ export function removeContent(
       return deleteGearPosts(transaction, { id });
     case 'gearReply':
       return deleteGearReplies(transaction, { id });
+    case 'fillRequest':
+      return removeFillRequest(transaction, id);
     case 'profile':
       return resetProfile(transaction, id);
   }

@@ -3,7 +3,7 @@ CREATE TABLE reports (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   reporter_id record_id REFERENCES accounts ON DELETE SET NULL,
   author_id record_id NOT NULL REFERENCES accounts ON DELETE CASCADE,
-  target_kind text NOT NULL CHECK (target_kind IN ('message', 'gearPost', 'gearReply', 'profile')),
+  target_kind text NOT NULL CHECK (target_kind IN ('message', 'gearPost', 'gearReply', 'fillRequest', 'profile')),
   target_id record_id NOT NULL,
   reason text NOT NULL,
   text text NOT NULL,
