@@ -10,4 +10,7 @@ export const FONT_SIZES = {
   tab: 13,
 };
 
+/** The largest font scale of text in a bar that does not scroll, which must leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.2;
+
 export const MIN_TOUCH_SIZE = 48;

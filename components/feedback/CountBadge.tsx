@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { FONT_SIZES, SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, FONT_SIZES, SPACING } from '../../theme/metrics';
 import { Caption } from '../text';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -36,7 +36,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
       <CountText
         $color="textOnHighlight"
         $align="center"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {formatBadgeCount(count)}
       </CountText>

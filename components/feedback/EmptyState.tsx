@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { SPACING } from '../../theme/metrics';
 import { Icon, type IconName } from '../Icon';
@@ -6,10 +7,12 @@ import { Columns } from '../layout/Columns';
 import { PaddedStack } from '../layout/containers';
 import { Body, Figure } from '../text';
 
-const Message = styled.View`
+const MIN_HEIGHT_FOR_PADDING = 640;
+
+const Message = styled.View<{ $hasPadding: boolean }>`
   align-items: center;
   gap: ${SPACING.small}px;
-  padding: ${SPACING.large}px ${SPACING.medium}px ${SPACING.small}px;
+  padding: ${({ $hasPadding }) => ($hasPadding ? `${SPACING.large}px ${SPACING.medium}px ${SPACING.small}px` : '0px')};
 `;
 
 interface Props {
@@ -27,9 +30,10 @@ export function EmptyState({
   message,
   children,
 }: Props): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <PaddedStack>
-      <Message>
+      <Message $hasPadding={height / fontScale >= MIN_HEIGHT_FOR_PADDING}>
         <Icon name={icon} size={56} />
         <Figure $align="center">{title}</Figure>
         <Body $align="center" $color="textSecondary">

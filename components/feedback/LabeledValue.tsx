@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { SPACING } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
 import { Caption, Figure, RowTitle } from '../text';
 
-const MAX_LARGE_ROW_CHARACTER_COUNT = 26;
+/** The window width that one character of a large figure needs, with its share of the margins. */
+const LARGE_CHARACTER_WIDTH = 15;
 
 const Pair = styled.View`
   max-width: 100%;
@@ -54,8 +56,11 @@ export function FigureRow({
     (count, { value }) => count + value.length,
     0,
   );
+  const { width, fontScale } = useWindowDimensions();
   const size =
-    characterCount > MAX_LARGE_ROW_CHARACTER_COUNT ? 'medium' : 'large';
+    characterCount * LARGE_CHARACTER_WIDTH * fontScale > width
+      ? 'medium'
+      : 'large';
   return (
     <WrappingRow>
       {figures.map(figure => (

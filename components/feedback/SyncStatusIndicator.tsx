@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { useAccount, useRecordState } from '../../contexts/AccountContext';
 import { WalkthroughContext } from '../../contexts/learn/WalkthroughContext';
 import { formatCount } from '../../formatters/text';
-import { SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
 import { LinkButton } from '../buttons/LinkButton';
 import { Icon, type IconName } from '../Icon';
@@ -31,7 +31,9 @@ function StatusLine({ icon, color, text, children }: LineProps): ReactElement {
   return (
     <CenteredRow>
       <Icon name={icon} color={color} size={18} />
-      <StatusText $color={color}>{text}</StatusText>
+      <StatusText $color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {text}
+      </StatusText>
       {children}
     </CenteredRow>
   );

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { SPACING } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { Figure } from '../text';
 import { PaddedStack } from './containers';
 
@@ -12,14 +12,18 @@ const Overlay = styled.KeyboardAvoidingView`
   background-color: ${({ theme }) => theme.colors.scrim};
 `;
 
-const Backdrop = styled.Pressable`
-  flex: 1;
+const Backdrop = styled.Pressable<{ $topInset: number }>`
+  flex: 1 0 ${({ $topInset }) => $topInset + MIN_TOUCH_SIZE}px;
 `;
 
-const Sheet = styled(PaddedStack)<{ $bottomInset: number }>`
+const Sheet = styled.ScrollView`
+  flex-grow: 0;
   background-color: ${({ theme }) => theme.colors.background};
   border-top-width: 2px;
   border-top-color: ${({ theme }) => theme.colors.accent};
+`;
+
+const Content = styled(PaddedStack)<{ $bottomInset: number }>`
   padding-bottom: ${({ $bottomInset }) => $bottomInset + SPACING.medium}px;
 `;
 
@@ -48,12 +52,15 @@ export function BottomSheet({ title, onClose, children }: Props): ReactElement {
           role="button"
           aria-label={`Close ${title}`}
           onPress={onClose}
+          $topInset={insets.top}
         />
-        <Sheet $bottomInset={insets.bottom}>
-          <Figure role="heading" $align="center">
-            {title}
-          </Figure>
-          {children}
+        <Sheet alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          <Content $bottomInset={insets.bottom}>
+            <Figure role="heading" $align="center">
+              {title}
+            </Figure>
+            {children}
+          </Content>
         </Sheet>
       </Overlay>
     </Modal>

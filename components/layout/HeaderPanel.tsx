@@ -3,7 +3,11 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { WalkthroughContext } from '../../contexts/learn/WalkthroughContext';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import {
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  SPACING,
+} from '../../theme/metrics';
 import { IconButton } from '../buttons/IconButton';
 import { WalkthroughBanner } from '../learn/WalkthroughBanner';
 import { Title } from '../text';
@@ -64,7 +68,11 @@ export function HeaderPanel({
       <TitleRow>
         <Corner>{left}</Corner>
         <Fill>
-          <Title role="heading" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+          <Title
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Title>
         </Fill>

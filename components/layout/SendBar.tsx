@@ -5,7 +5,7 @@ import { Button } from '../buttons/Button';
 import { StatusMessage } from '../feedback/StatusMessage';
 import { SyncStatusIndicator } from '../feedback/SyncStatusIndicator';
 import { ActionBar } from './ActionBar';
-import { Stack } from './containers';
+import { FooterMessages } from './FooterMessages';
 
 interface Props {
   label: string;
@@ -19,18 +19,20 @@ export function SendBar({ label, onSend }: Props): ReactElement {
     state => state.connectionStatus === 'offline',
   );
   return (
-    <ActionBar>
-      <Stack>
-        {errorMessage && (
+    <>
+      {errorMessage && (
+        <FooterMessages>
           <StatusMessage tone="error" title="Not sent" detail={errorMessage} />
-        )}
-        {isOffline && <SyncStatusIndicator />}
+        </FooterMessages>
+      )}
+      {isOffline && <SyncStatusIndicator />}
+      <ActionBar>
         <Button
           label={label}
           variant="primary"
           onPress={() => runAction(onSend)}
         />
-      </Stack>
-    </ActionBar>
+      </ActionBar>
+    </>
   );
 }

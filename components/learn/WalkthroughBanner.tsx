@@ -4,7 +4,7 @@ import {
   WalkthroughContext,
   type WalkthroughRun,
 } from '../../contexts/learn/WalkthroughContext';
-import { SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/metrics';
 import { LinkButton } from '../buttons/LinkButton';
 import { Fill, Row } from '../layout/containers';
 import { Body, Label, RowTitle } from '../text';
@@ -35,7 +35,7 @@ export function WalkthroughBanner({
       <Box>
         <SpacedRow>
           <Fill>
-            <Label $color="warning">
+            <Label $color="warning" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {step
                 ? `Practice · ${run.stepIndex + 1} of ${steps.length}`
                 : 'Practice · done'}
@@ -44,11 +44,15 @@ export function WalkthroughBanner({
           <LinkButton label="Restart" onPress={run.restart} />
           <LinkButton label={step ? 'Leave' : 'Finish'} onPress={run.exit} />
         </SpacedRow>
-        <Body aria-live="polite">{step?.instruction ?? conclusion}</Body>
+        <Body aria-live="polite" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {step?.instruction ?? conclusion}
+        </Body>
         {step?.text ? (
           <SpacedRow>
             <Fill>
-              <RowTitle>{step.text}</RowTitle>
+              <RowTitle maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                {step.text}
+              </RowTitle>
             </Fill>
             <LinkButton label="Type it for me" onPress={run.requestAutofill} />
           </SpacedRow>

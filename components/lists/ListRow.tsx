@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled, { css } from 'styled-components/native';
 import { SPACING } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
@@ -6,12 +7,17 @@ import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../Icon';
 import { Caption, RowTitle } from '../text';
 
+const MIN_TEXT_WIDTH = 110;
+
+// The top border separates highlighted rows from each other and from the header panel.
 const rowStyle = css<{ $isHighlighted: boolean }>`
   flex-direction: row;
   align-items: center;
   gap: ${SPACING.medium}px;
   min-height: 64px;
   padding: 12px ${SPACING.medium}px;
+  border-top-width: 1px;
+  border-top-color: ${({ theme }) => theme.colors.background};
   border-bottom-width: 1px;
   border-bottom-color: ${({ theme }) => theme.colors.surface};
   background-color: ${({ theme, $isHighlighted }) => ($isHighlighted ? theme.colors.surface : 'transparent')};
@@ -34,8 +40,8 @@ const Content = styled.View`
   column-gap: ${SPACING.small}px;
 `;
 
-const TextColumn = styled.View`
-  flex: 1 1 110px;
+const TextColumn = styled.View<{ $fontScale: number }>`
+  flex: 1 1 ${({ $fontScale }) => MIN_TEXT_WIDTH * $fontScale}px;
 `;
 
 export interface ListRowProps {
@@ -72,11 +78,12 @@ export function ListRow(props: ListRowProps): ReactElement {
     isExpanded,
     isChecked,
   } = props;
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {icon ? <Icon name={icon} color={props.iconColor} /> : props.leading}
       <Content>
-        <TextColumn>
+        <TextColumn $fontScale={fontScale}>
           <RowTitle numberOfLines={2}>{title}</RowTitle>
           {subtitle ? <Caption numberOfLines={3}>{subtitle}</Caption> : null}
           {warning ? <Caption $color="warning">{warning}</Caption> : null}

@@ -1,8 +1,8 @@
 import { useEffect, useReducer, type ReactElement } from 'react';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { ControllableFake, FakeControl } from '../fakes/FakeControl';
-import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { SharedDocumentList } from './SharedDocumentList';
+import { TestLoginList } from './TestLoginList';
 
 const REFRESH_INTERVAL_MS = 500;
 
@@ -82,24 +82,43 @@ export function ControlPanel({
   const controls = Object.values(services).flatMap(
     service => (service as Partial<ControllableFake>).controls ?? [],
   );
-
-  return (
-    <>
-      <h3>Fake phone</h3>
-      {controls.map(control => (
+  const renderControls = (...kinds: FakeControl['kind'][]): ReactElement[] =>
+    controls
+      .filter(control => kinds.includes(control.kind))
+      .map(control => (
         <Control
           key={control.label}
           control={control}
           onChange={refreshPanel}
         />
-      ))}
-      <SharedDocumentList documents={services.sharing.sharedDocuments} />
-      <h3>Test logins (password: {TEST_PASSWORD})</h3>
-      {Object.values(TEST_LOGINS).map(({ email, description }) => (
-        <div key={email}>
-          {email}: {description}
-        </div>
-      ))}
+      ));
+
+  return (
+    <>
+      <section>
+        <h1>Gigtill preview</h1>
+        <p>
+          The real app and server, on a fake phone. Mail is printed in the
+          terminal. A private window is a second phone.
+        </p>
+      </section>
+      <section>
+        <h2>Test logins</h2>
+        <TestLoginList />
+      </section>
+      <section>
+        <h2>Phone state</h2>
+        {renderControls('choice')}
+      </section>
+      <section>
+        <h2>Events</h2>
+        {renderControls('input', 'action')}
+      </section>
+      <section>
+        <h2>Output</h2>
+        {renderControls('log')}
+        <SharedDocumentList documents={services.sharing.sharedDocuments} />
+      </section>
     </>
   );
 }

@@ -66,3 +66,8 @@ export function listEntryYears(
   }
   return [...years].sort((left, right) => right - left);
 }
+
+/** Returns true for a month such as `2027-01`, and false for a year. */
+export function isMonthPeriod(period: string): boolean {
+  return period.includes('-');
+}

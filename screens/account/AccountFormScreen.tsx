@@ -1,15 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import styled from 'styled-components/native';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
 import { PaddedStack } from '../../components/layout/containers';
+import { FooterMessages } from '../../components/layout/FooterMessages';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { SPACING } from '../../theme/metrics';
-
-const ErrorArea = styled.View`
-  padding: ${SPACING.small}px ${SPACING.medium}px 0px;
-`;
 
 interface Props {
   title: string;
@@ -34,9 +29,9 @@ export function AccountFormScreen({
         <PaddedStack>{children}</PaddedStack>
       </ScrollContent>
       {errorMessage && (
-        <ErrorArea>
+        <FooterMessages>
           <StatusMessage tone="error" title={errorMessage} />
-        </ErrorArea>
+        </FooterMessages>
       )}
       {footer}
     </Screen>

@@ -3,16 +3,12 @@ import { buildOptions, OptionGrid } from '../../components/inputs/OptionGrid';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Stack } from '../../components/layout/containers';
 import { Caption } from '../../components/text';
-import { useAccount, useRecord } from '../../contexts/AccountContext';
-import { useSaveChanges } from '../../contexts/useSaveChanges';
+import { useMarkedDay } from '../../contexts/calendar/useMarkedDay';
 import { DAY_STATE_LABELS } from '../../formatters/calendar';
 import { formatShortDate } from '../../formatters/dates';
-import { getAvailabilityId } from '../../model/calendar/availability';
-import {
-  buildAvailabilityChange,
-  type DayState,
-} from '../../model/calendar/calendarDays';
+import type { DayState } from '../../model/calendar/calendarDays';
 import type { IsoDate } from '../../model/common/isoDate';
+import { MAX_BAR_FONT_SCALE } from '../../theme/metrics';
 
 const STATE_OPTIONS = buildOptions<DayState>(
   ['available', 'busy', 'unset'],
@@ -40,22 +36,15 @@ interface Props {
 }
 
 export function AvailabilityBar({ date, sharedState }: Props): ReactElement {
-  const { userId } = useAccount();
-  const saveChanges = useSaveChanges();
-  const markedState =
-    useRecord('availability', getAvailabilityId(userId, date))?.state ??
-    'unset';
-
-  const markDay = (state: DayState): void => {
-    if (state !== markedState) {
-      saveChanges([buildAvailabilityChange(userId, date, state)]);
-    }
-  };
-
+  const { markedState, markDay } = useMarkedDay(date);
   return (
     <ActionBar>
       <Stack>
-        <Caption aria-live="polite" $align="center">
+        <Caption
+          aria-live="polite"
+          $align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {describeVisibility(date, markedState, sharedState)}
         </Caption>
         <OptionGrid

@@ -10,12 +10,14 @@ import { SectionNote } from '../../components/layout/SectionNote';
 import { ListRow } from '../../components/lists/ListRow';
 import { ShowRow } from '../../components/shows/ShowRow';
 import { useAccount, useTables } from '../../contexts/AccountContext';
+import { useMarkedDay } from '../../contexts/calendar/useMarkedDay';
 import { useToday } from '../../contexts/useNow';
 import { formatShortDate } from '../../formatters/dates';
 import { formatShowDate } from '../../formatters/shows';
 import {
   buildCalendarDays,
   getCalendarDay,
+  type DayState,
 } from '../../model/calendar/calendarDays';
 import { groupItems } from '../../model/common/collections';
 import type { IsoDate } from '../../model/common/isoDate';
@@ -25,6 +27,12 @@ import { AvailabilityBar } from './AvailabilityBar';
 import { Legend } from './month/Legend';
 import { MonthGrid } from './month/MonthGrid';
 import { MonthSwitcher } from './month/MonthSwitcher';
+
+const NEXT_DAY_STATES: Record<DayState, DayState> = {
+  unset: 'available',
+  available: 'busy',
+  busy: 'unset',
+};
 
 export function CalendarScreen(): ReactElement {
   const navigation = useNavigation();
@@ -42,6 +50,15 @@ export function CalendarScreen(): ReactElement {
     [tables, userId],
   );
   const shows = showsByDate.get(date) ?? [];
+  const { markedState, markDay } = useMarkedDay(date);
+
+  const handleDayPress = (pressedDate: IsoDate): void => {
+    if (pressedDate === date) {
+      markDay(NEXT_DAY_STATES[markedState]);
+    } else {
+      setSelectedDate(pressedDate);
+    }
+  };
 
   return (
     <Screen>
@@ -62,7 +79,7 @@ export function CalendarScreen(): ReactElement {
         <MonthGrid
           days={days}
           selectedDate={date}
-          onSelectDate={setSelectedDate}
+          onSelectDate={handleDayPress}
         />
         <Legend kinds={['show', 'available', 'busy']} />
         <SectionHeader title={formatShowDate(date, today)}>

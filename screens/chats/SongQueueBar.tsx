@@ -18,7 +18,7 @@ import { getSongQueue } from '../../model/chats/songQueue';
 import type { Show } from '../../model/shows/show';
 import type { SetlistEntry } from '../../model/songs/setlistEntry';
 import { buildUpsert } from '../../model/sync/change';
-import { FONT_SIZES } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, FONT_SIZES } from '../../theme/metrics';
 
 const AdvanceButton = styled(ButtonOutline)`
   padding-left: 12px;
@@ -90,7 +90,10 @@ export function SongQueueBar({ show }: { show: Show }): ReactElement {
                 : formatCount(songCount, 'song'),
             )}
           </Caption>
-          <SongTitle numberOfLines={2} maxFontSizeMultiplier={1.2}>
+          <SongTitle
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {current?.title ?? 'End of set'}
           </SongTitle>
           {current && <RowTitle>{describeSong(current)}</RowTitle>}

@@ -5,6 +5,7 @@ import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicat
 import { ActionBar } from '../../components/layout/ActionBar';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { SummaryPanel } from '../../components/layout/SummaryPanel';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useAccount, useTables } from '../../contexts/AccountContext';
 import { useNow } from '../../contexts/useNow';
@@ -43,9 +44,7 @@ export function FillInboxScreen({
 
   return (
     <Screen>
-      <HeaderPanel title="Fill Requests">
-        <LookingForWorkSwitch />
-      </HeaderPanel>
+      <HeaderPanel title="Fill Requests" />
       <VirtualList
         key={linkedId}
         items={requests}
@@ -63,7 +62,14 @@ export function FillInboxScreen({
             />
           )
         }
-        header={<IncompleteProfileRow />}
+        header={
+          <>
+            <SummaryPanel>
+              <LookingForWorkSwitch />
+            </SummaryPanel>
+            <IncompleteProfileRow />
+          </>
+        }
         empty={
           <EmptyState
             icon="bullhorn-outline"

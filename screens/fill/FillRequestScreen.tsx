@@ -6,6 +6,7 @@ import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicat
 import { PaddedStack } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { SummaryPanel } from '../../components/layout/SummaryPanel';
 import { ListRow } from '../../components/lists/ListRow';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { Body } from '../../components/text';
@@ -39,22 +40,7 @@ export function FillRequestScreen({
 
   return (
     <Screen>
-      <HeaderPanel title="Fill Request">
-        <Body $align="center" numberOfLines={2}>
-          {joinDetails(
-            formatFillTitle(request),
-            formatShowDate(request.date, today),
-          )}
-        </Body>
-        <Body $align="center">{formatSetTimes(request, timeZone)}</Body>
-        <FigureRow
-          figures={[
-            { label: 'Status', value: status.label, color: status.color },
-            { label: 'Asked', value: String(request.recipientCount) },
-            { label: 'Pay', value: formatCentsCompact(request.payCents) },
-          ]}
-        />
-      </HeaderPanel>
+      <HeaderPanel title="Fill Request" />
       <VirtualList
         items={responses}
         getSectionTitle={() => 'Responses'}
@@ -70,13 +56,31 @@ export function FillRequestScreen({
           );
         }}
         header={
-          <PaddedStack>
-            <StatusMessage
-              tone={request.status === 'filled' ? 'success' : 'info'}
-              {...describeFillProgress(request, now)}
-            />
-            {request.message !== '' && <Body>“{request.message}”</Body>}
-          </PaddedStack>
+          <>
+            <SummaryPanel>
+              <Body $align="center" numberOfLines={2}>
+                {joinDetails(
+                  formatFillTitle(request),
+                  formatShowDate(request.date, today),
+                )}
+              </Body>
+              <Body $align="center">{formatSetTimes(request, timeZone)}</Body>
+              <FigureRow
+                figures={[
+                  { label: 'Status', value: status.label, color: status.color },
+                  { label: 'Asked', value: String(request.recipientCount) },
+                  { label: 'Pay', value: formatCentsCompact(request.payCents) },
+                ]}
+              />
+            </SummaryPanel>
+            <PaddedStack>
+              <StatusMessage
+                tone={request.status === 'filled' ? 'success' : 'info'}
+                {...describeFillProgress(request, now)}
+              />
+              {request.message !== '' && <Body>“{request.message}”</Body>}
+            </PaddedStack>
+          </>
         }
       />
       <SyncStatusIndicator />

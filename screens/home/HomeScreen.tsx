@@ -7,6 +7,7 @@ import { ActionBar } from '../../components/layout/ActionBar';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { SummaryPanel } from '../../components/layout/SummaryPanel';
 import { AssistantButton } from '../assistant/AssistantButton';
 import { UnreadMessagesRow } from '../chats/UnreadMessagesRow';
 import { NotificationsButton } from '../notifications/NotificationsButton';
@@ -26,11 +27,12 @@ export function HomeScreen(): ReactElement {
         title="Gigtill"
         left={<NotificationsButton />}
         right={<AssistantButton />}
-      >
-        <SmartAddField />
-        <OwedTotals />
-      </HeaderPanel>
+      />
       <ScrollContent>
+        <SummaryPanel>
+          <SmartAddField />
+          <OwedTotals />
+        </SummaryPanel>
         <SubscriptionNotice />
         <UnreadMessagesRow />
         <NextShows />

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { LabeledValue } from '../../components/feedback/LabeledValue';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { PaddedStack } from '../../components/layout/containers';
 import { EditorScreen } from '../../components/layout/EditorScreen';
+import { FooterMessages } from '../../components/layout/FooterMessages';
 import { useAccount, useTable } from '../../contexts/AccountContext';
 import { useProgress } from '../../contexts/import/useProgress';
 import { useAsyncAction } from '../../contexts/useAsyncAction';
@@ -75,13 +75,13 @@ export function MappingStep({
       footer={
         <>
           {errorMessage && (
-            <PaddedStack>
+            <FooterMessages>
               <StatusMessage
                 tone="error"
                 title="Couldn’t read that file"
                 detail={errorMessage}
               />
-            </PaddedStack>
+            </FooterMessages>
           )}
           <ProgressFooter label="Reading rows" fraction={fraction}>
             <Button

@@ -91,18 +91,6 @@ export function StartStep({
   return (
     <Screen>
       <HeaderPanel title="Import" />
-      {(result || errorMessage) && (
-        <PaddedStack>
-          {result && <ResultMessage {...result} />}
-          {errorMessage && (
-            <StatusMessage
-              tone="error"
-              title="Couldn’t open that file"
-              detail={errorMessage}
-            />
-          )}
-        </PaddedStack>
-      )}
       <VirtualList
         items={pastImports}
         getSectionTitle={() => 'Past imports'}
@@ -112,6 +100,20 @@ export function StartStep({
             onUndo={() => confirmUndo(pastImport)}
           />
         )}
+        header={
+          (result || errorMessage) && (
+            <PaddedStack>
+              {result && <ResultMessage {...result} />}
+              {errorMessage && (
+                <StatusMessage
+                  tone="error"
+                  title="Couldn’t open that file"
+                  detail={errorMessage}
+                />
+              )}
+            </PaddedStack>
+          )
+        }
         empty={
           <EmptyState
             icon="file-import-outline"

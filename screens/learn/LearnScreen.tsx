@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { SummaryPanel } from '../../components/layout/SummaryPanel';
 import { LinkRow } from '../../components/lists/ListRow';
 import { Caption } from '../../components/text';
 import { useCompletedWalkthroughIds } from '../../contexts/learn/useCompletedWalkthroughIds';
@@ -14,13 +15,14 @@ export function LearnScreen({
   const completedIds = useCompletedWalkthroughIds();
   return (
     <Screen>
-      <HeaderPanel title="Learn">
-        <Caption $align="center">
-          Try each job on a practice gig. Nothing you do here goes into your
-          books.
-        </Caption>
-      </HeaderPanel>
+      <HeaderPanel title="Learn" />
       <ScrollContent>
+        <SummaryPanel>
+          <Caption $align="center">
+            Try each job on a practice gig. Nothing you do here goes into your
+            books.
+          </Caption>
+        </SummaryPanel>
         {WALKTHROUGHS.map(({ id, title, summary }, walkthroughIndex) => {
           const isCompleted = completedIds.includes(id);
           return (

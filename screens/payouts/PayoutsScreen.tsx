@@ -7,6 +7,7 @@ import { MissingRecordScreen } from '../../components/feedback/MissingRecordScre
 import { SyncStatusIndicator } from '../../components/feedback/SyncStatusIndicator';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
+import { SummaryPanel } from '../../components/layout/SummaryPanel';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { Body } from '../../components/text';
 import { useAccount, useTables } from '../../contexts/AccountContext';
@@ -76,26 +77,7 @@ export function PayoutsScreen({ route }: ScreenProps<'Payouts'>): ReactElement {
 
   return (
     <Screen>
-      <HeaderPanel title="Payouts">
-        <Body $align="center" numberOfLines={2}>
-          {joinDetails(showName, formatShowDate(showDate, today))}
-        </Body>
-        {isPayer && (
-          <FigureRow
-            figures={[
-              {
-                label: 'Left to pay',
-                value: formatCents(sumAmounts(unpaidPayouts)),
-                color: unpaidPayouts.length > 0 ? 'warning' : 'textPrimary',
-              },
-              {
-                label: 'You paid',
-                value: formatCents(sumAmounts(paidPayouts)),
-              },
-            ]}
-          />
-        )}
-      </HeaderPanel>
+      <HeaderPanel title="Payouts" />
       <VirtualList
         items={payouts}
         renderItem={payout => (
@@ -109,6 +91,28 @@ export function PayoutsScreen({ route }: ScreenProps<'Payouts'>): ReactElement {
             }
           />
         )}
+        header={
+          <SummaryPanel>
+            <Body $align="center" numberOfLines={2}>
+              {joinDetails(showName, formatShowDate(showDate, today))}
+            </Body>
+            {isPayer && (
+              <FigureRow
+                figures={[
+                  {
+                    label: 'Left to pay',
+                    value: formatCents(sumAmounts(unpaidPayouts)),
+                    color: unpaidPayouts.length > 0 ? 'warning' : 'textPrimary',
+                  },
+                  {
+                    label: 'You paid',
+                    value: formatCents(sumAmounts(paidPayouts)),
+                  },
+                ]}
+              />
+            )}
+          </SummaryPanel>
+        }
         empty={show && <NoPayouts show={show} />}
       />
       <SyncStatusIndicator />

@@ -25,7 +25,7 @@ export function UnparsedParts({
   }
   return (
     <Stack>
-      <Caption>Not used above. It’s kept in the notes.</Caption>
+      <Caption>Not understood, so it goes in the notes:</Caption>
       <WrappingRow>
         {parts.map((part, index) => (
           <PartText key={index}>{part}</PartText>

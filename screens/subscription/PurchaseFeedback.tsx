@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { PaddedStack } from '../../components/layout/containers';
+import { FooterMessages } from '../../components/layout/FooterMessages';
 import type { SubscriptionState } from '../../model/account/subscription';
 import type { PurchaseActions } from './usePurchaseActions';
 
@@ -36,23 +36,23 @@ export function PurchaseFeedback({
 }: Props): ReactElement | null {
   if (errorMessage !== null) {
     return (
-      <PaddedStack>
+      <FooterMessages>
         <StatusMessage
           tone="error"
           title="That didn’t go through"
           detail={errorMessage}
         />
-      </PaddedStack>
+      </FooterMessages>
     );
   }
   const isApproved = result === 'pending' && state === 'active';
   return (
     result && (
-      <PaddedStack>
+      <FooterMessages>
         <StatusMessage
           {...RESULT_MESSAGES[isApproved ? 'purchased' : result]}
         />
-      </PaddedStack>
+      </FooterMessages>
     )
   );
 }

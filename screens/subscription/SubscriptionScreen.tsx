@@ -7,6 +7,7 @@ import { ActionBar } from '../../components/layout/ActionBar';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { SummaryPanel } from '../../components/layout/SummaryPanel';
 import { Body } from '../../components/text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useSubscription } from '../../contexts/subscription/useSubscription';
@@ -55,10 +56,11 @@ export function SubscriptionScreen(): ReactElement {
 
   return (
     <Screen>
-      <HeaderPanel title="Subscription">
-        <SubscriptionFigures subscription={subscription} />
-      </HeaderPanel>
+      <HeaderPanel title="Subscription" />
       <ScrollContent>
+        <SummaryPanel>
+          <SubscriptionFigures subscription={subscription} />
+        </SummaryPanel>
         <Summary>{STATE_SUMMARIES[state]}</Summary>
         {!isActive && <QueryPlaceholder query={pricesQuery} />}
         {!isActive && pricesQuery.status === 'loaded' && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
 import { ActionBar } from '../../components/layout/ActionBar';
-import { Stack } from '../../components/layout/containers';
+import { FooterMessages } from '../../components/layout/FooterMessages';
 import { useAccount, useRecord } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/AppContext';
 import { useAsyncAction } from '../../contexts/useAsyncAction';
@@ -40,22 +40,24 @@ export function ExportBar({ summary, today }: Props): ReactElement {
   };
 
   return (
-    <ActionBar>
-      <Stack>
-        {errorMessage !== null && (
+    <>
+      {errorMessage !== null && (
+        <FooterMessages>
           <StatusMessage
             tone="error"
             title="Couldn’t export"
             detail={errorMessage}
           />
-        )}
+        </FooterMessages>
+      )}
+      <ActionBar>
         <Button
           label={isRunning ? 'Preparing your files…' : 'Export PDF and CSV'}
           icon="export-variant"
           variant="primary"
           onPress={() => runAction(shareDocuments)}
         />
-      </Stack>
-    </ActionBar>
+      </ActionBar>
+    </>
   );
 }

@@ -81,6 +81,10 @@ interface Props {
 export function QuarterList({ summary, today }: Props): ReactElement {
   const [view, setView] = useState<QuarterView>('periods');
   const nextPeriod = findNextPayment(summary, today)?.period;
+  const periodTotalCents = summary.periods.reduce(
+    (total, period) => total + period.estimateCents,
+    0,
+  );
   return (
     <>
       <ViewPicker>
@@ -91,6 +95,13 @@ export function QuarterList({ summary, today }: Props): ReactElement {
             own. Payments follow the IRS periods.
           </Caption>
         )}
+        {view === 'periods' &&
+          periodTotalCents > summary.estimate.totalCents && (
+            <Caption>
+              Your profit fell later in the year, so these add up to more than
+              the year’s estimate. Only the year’s estimate is owed.
+            </Caption>
+          )}
       </ViewPicker>
       {view === 'calendar'
         ? summary.calendarQuarters.map(quarter => (

@@ -6,6 +6,7 @@ import { PaddedStack } from '../../components/layout/containers';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { SummaryPanel } from '../../components/layout/SummaryPanel';
 import { Caption } from '../../components/text';
 import { useTaxRecords } from '../../contexts/tax/useTaxRecords';
 import { useToday } from '../../contexts/useNow';
@@ -57,23 +58,25 @@ export function TaxScreen({
           value={year}
           onChange={value => navigation.setParams({ year: value })}
         />
-        <FigureRow
-          figures={[
-            {
-              label: 'Estimate',
-              value: formatCentsCompact(summary.estimate.totalCents),
-            },
-            { label: 'Paid', value: formatCentsCompact(summary.paidCents) },
-            {
-              label: 'Left to pay',
-              value: formatCentsCompact(summary.remainingCents),
-              color: summary.remainingCents > 0 ? 'warning' : undefined,
-            },
-          ]}
-        />
-        <Caption $align="center">{TAX_DISCLAIMER}</Caption>
       </HeaderPanel>
       <ScrollContent>
+        <SummaryPanel>
+          <FigureRow
+            figures={[
+              {
+                label: 'Estimate',
+                value: formatCentsCompact(summary.estimate.totalCents),
+              },
+              { label: 'Paid', value: formatCentsCompact(summary.paidCents) },
+              {
+                label: 'Left to pay',
+                value: formatCentsCompact(summary.remainingCents),
+                color: summary.remainingCents > 0 ? 'warning' : undefined,
+              },
+            ]}
+          />
+          <Caption $align="center">{TAX_DISCLAIMER}</Caption>
+        </SummaryPanel>
         <PaddedStack>
           <NextPaymentMessage summary={summary} today={today} />
         </PaddedStack>

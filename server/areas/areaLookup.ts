@@ -10,6 +10,7 @@ import { normalizeText } from '../../model/common/textSearch';
 
 const MAX_RESULT_COUNT = 6;
 const MAX_NEAREST_DISTANCE_KM = 150;
+const POSITION_TOLERANCE_KM = 1;
 const ABBREVIATIONS = new Map([
   ['st', 'saint'],
   ['ft', 'fort'],
@@ -103,19 +104,26 @@ export function searchAreas(query: string): Area[] {
     .map(town => town.area);
 }
 
-/** Returns `position` named after the nearest US town, or null if none is within 150 km. */
+/**
+ * Returns `position` named after the nearest US town, or null if none is within 150 km. Of towns
+ * about equally near it takes the largest, because some downtown ZIP codes bear a company's name.
+ */
 export function findNearestArea(position: Coordinates): Area | null {
-  let nearest: ZipCode | null = null;
-  let nearestDistanceKm = MAX_NEAREST_DISTANCE_KM;
-  for (const zipCode of US_ZIP_CODES) {
-    const distanceKm = getDistanceKm(position, {
-      lat: zipCode.latitude,
-      lng: zipCode.longitude,
-    });
-    if (distanceKm < nearestDistanceKm) {
-      nearest = zipCode;
-      nearestDistanceKm = distanceKm;
-    }
+  const distancesKm = US_ZIP_CODES.map(({ latitude, longitude }) =>
+    getDistanceKm(position, { lat: latitude, lng: longitude }),
+  );
+  const nearestDistanceKm = distancesKm.reduce((left, right) =>
+    Math.min(left, right),
+  );
+  if (nearestDistanceKm > MAX_NEAREST_DISTANCE_KM) {
+    return null;
   }
-  return nearest && buildArea(getAreaName(nearest), position.lat, position.lng);
+  const nearestNames = US_ZIP_CODES.filter(
+    (_zipCode, index) =>
+      distancesKm[index] <= nearestDistanceKm + POSITION_TOLERANCE_KM,
+  ).map(getAreaName);
+  const [largestTown] = listTowns().filter(town =>
+    nearestNames.includes(town.area.name),
+  );
+  return buildArea(largestTown.area.name, position.lat, position.lng);
 }

@@ -54,6 +54,17 @@ test('a day that was unset can be marked again', async () => {
   );
 });
 
+test('tapping the selected day cycles it through available, busy and unset', async () => {
+  const { app } = await openCalendar();
+  await app.pressControl('Sunday, January 10');
+
+  await app.pressControl('Sunday, January 10');
+  await app.pressControl('Sunday, January 10 · Available');
+  await app.pressControl('Sunday, January 10 · Busy');
+
+  expect(await app.findByLabelText('Sunday, January 10')).toBeOnTheScreen();
+});
+
 test('a new show starts on the chosen day', async () => {
   const { app } = await openCalendar();
   await app.pressControl('Next month');

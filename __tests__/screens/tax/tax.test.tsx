@@ -152,3 +152,14 @@ test('a share sheet that fails is reported', async () => {
 
   expect(await app.findByText('Couldn’t export')).toBeVisible();
 });
+
+test('periods that exceed the year’s estimate after a later loss are explained', async () => {
+  const app = await openTax(
+    await signUpWithRecords(
+      buildIncome(10_000_00, '2026-02-01'),
+      buildExpense(4_000_00, '2026-11-01'),
+    ),
+  );
+
+  expect(await app.findByText(/^Your profit fell later/)).toBeVisible();
+});

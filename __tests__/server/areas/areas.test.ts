@@ -24,6 +24,12 @@ test('a position is named after the nearest town and rounded', () => {
   });
 });
 
+test('a position beside a company’s own ZIP code is named after the town', () => {
+  expect(findNearestArea({ lat: 36.16, lng: -86.78 })?.name).toBe(
+    'Nashville, TN',
+  );
+});
+
 test('a position outside the US has no area', () => {
   expect(findNearestArea({ lat: 51.5, lng: -0.12 })).toBeNull();
 });

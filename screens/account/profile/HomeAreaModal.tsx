@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { OutlinedIconButton } from '../../../components/buttons/IconButton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { LoadingList } from '../../../components/feedback/LoadingList';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
 import { TextBox } from '../../../components/inputs/TextBox';
@@ -105,6 +106,13 @@ export function HomeAreaModal({
             onPress={() => onSelect(area)}
           />
         ))}
+        {!isRunning && !errorMessage && areas.length === 0 && (
+          <EmptyState
+            icon="map-search-outline"
+            title="Where do you play?"
+            message="Look up your town to get fill requests and gear posts from musicians nearby."
+          />
+        )}
         {areaName !== '' && (
           <ListRow
             icon="map-marker-off-outline"

@@ -10,6 +10,7 @@ import {
   getLocalNoon,
   type IsoDate,
 } from '../../../model/common/isoDate';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/metrics';
 
 interface Props {
   selectedDate: IsoDate;
@@ -33,7 +34,11 @@ export function MonthSwitcher({
         onPress={() => shiftMonth(-1)}
       />
       <Fill>
-        <Figure role="heading" $align="center">
+        <Figure
+          role="heading"
+          $align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {formatMonth(getIsoMonth(selectedDate))}
         </Figure>
       </Fill>

@@ -7,9 +7,11 @@ import { MissingRecordScreen } from '../../../components/feedback/MissingRecordS
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { PaddedStack } from '../../../components/layout/containers';
+import { FooterMessages } from '../../../components/layout/FooterMessages';
 import { HeaderPanel } from '../../../components/layout/HeaderPanel';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { SummaryPanel } from '../../../components/layout/SummaryPanel';
 import { Body } from '../../../components/text';
 import { formatShortDate } from '../../../formatters/dates';
 import { formatInvoiceTitle } from '../../../formatters/invoices';
@@ -47,26 +49,27 @@ function InvoiceContent({ details, onEdit }: Props): ReactElement {
             />
           )
         }
-      >
-        <Body $align="center" numberOfLines={2}>
-          {joinDetails(getShowName(show), formatShortDate(show.date))}
-        </Body>
-        <FigureRow
-          figures={[
-            { label: 'Total', value: formatCentsCompact(totals.totalCents) },
-            {
-              label: 'Received',
-              value: formatCentsCompact(totals.receivedCents),
-            },
-            {
-              label: 'Balance',
-              value: formatCentsCompact(totals.balanceCents),
-              color: totals.balanceCents > 0 ? 'warning' : 'income',
-            },
-          ]}
-        />
-      </HeaderPanel>
+      />
       <ScrollContent>
+        <SummaryPanel>
+          <Body $align="center" numberOfLines={2}>
+            {joinDetails(getShowName(show), formatShortDate(show.date))}
+          </Body>
+          <FigureRow
+            figures={[
+              { label: 'Total', value: formatCentsCompact(totals.totalCents) },
+              {
+                label: 'Received',
+                value: formatCentsCompact(totals.receivedCents),
+              },
+              {
+                label: 'Balance',
+                value: formatCentsCompact(totals.balanceCents),
+                color: totals.balanceCents > 0 ? 'warning' : 'income',
+              },
+            ]}
+          />
+        </SummaryPanel>
         <InvoiceStatus details={details} />
         <InvoiceSections details={details} />
         <PaddedStack>
@@ -82,13 +85,13 @@ function InvoiceContent({ details, onEdit }: Props): ReactElement {
         </PaddedStack>
       </ScrollContent>
       {sending.errorMessage !== null && (
-        <PaddedStack>
+        <FooterMessages>
           <StatusMessage
             tone="error"
             title="Couldn’t send the invoice"
             detail={sending.errorMessage}
           />
-        </PaddedStack>
+        </FooterMessages>
       )}
       <ActionBar>
         <Button

@@ -16,6 +16,7 @@ import { formatMonth } from '../../../formatters/dates';
 import { getIsoMonth } from '../../../model/common/isoDate';
 import { sortEntriesLatestFirst } from '../../../model/money/entryFilter';
 import { AssistantButton } from '../../assistant/AssistantButton';
+import { ActiveFilter } from './ActiveFilter';
 import { BreakdownChart } from './BreakdownChart';
 import { EntryFilterModal } from './EntryFilterModal';
 import { MoneyTotals } from './MoneyTotals';
@@ -82,13 +83,18 @@ export function MoneyScreen(): ReactElement {
             onPress={() => navigation.navigate('EntryEdit', {})}
           />
         </ListToolbar>
-        <MoneyTotals query={query} />
+        {query.hasChosenFilter && <ActiveFilter query={query} />}
       </HeaderPanel>
       <VirtualList
         items={sortedEntries}
         renderItem={entry => <EntryRow entry={entry} />}
         getSectionTitle={entry => formatMonth(getIsoMonth(entry.date))}
-        header={hasEntries && <BreakdownChart query={query} />}
+        header={
+          <>
+            <MoneyTotals query={query} />
+            {hasEntries && <BreakdownChart query={query} />}
+          </>
+        }
         empty={emptyState}
       />
       {isFilterOpen && (

@@ -1,73 +1,36 @@
 import { useMemo, type ReactElement } from 'react';
-import { LinkButton } from '../../../components/buttons/LinkButton';
 import { FigureRow } from '../../../components/feedback/LabeledValue';
-import { Fill, Row } from '../../../components/layout/containers';
-import { Caption } from '../../../components/text';
-import { CATEGORY_LABELS, KIND_LABELS } from '../../../formatters/categories';
-import { formatMonth } from '../../../formatters/dates';
+import { SummaryPanel } from '../../../components/layout/SummaryPanel';
 import { formatCents, formatSignedCents } from '../../../formatters/money';
-import { joinDetails } from '../../../formatters/text';
-import type { EntryFilter } from '../../../model/money/entryFilter';
+import { isMonthPeriod } from '../../../model/money/entryFilter';
 import { calculateTotals } from '../../../model/money/totals';
 import type { EntryQuery } from './useEntryQuery';
 
-function isMonth(period: string): boolean {
-  return period.includes('-');
-}
-
-function describeFilter({
-  period,
-  kind,
-  category,
-  venueName,
-}: EntryFilter): string {
-  return joinDetails(
-    period !== null && isMonth(period)
-      ? formatMonth(period)
-      : (period ?? 'All years'),
-    kind && KIND_LABELS[kind],
-    category && CATEGORY_LABELS[category],
-    venueName === '' ? 'No venue' : venueName,
-  );
-}
-
-/** The totals of the listed entries, and the filter that they are limited to. */
+/** The totals of the listed entries. */
 export function MoneyTotals({ query }: { query: EntryQuery }): ReactElement {
   const { entries, filter } = query;
   const totals = useMemo(() => calculateTotals(entries), [entries]);
   const incomeLabel =
-    filter.period === null || isMonth(filter.period)
+    filter.period === null || isMonthPeriod(filter.period)
       ? 'Income'
       : `${filter.period} income`;
   return (
-    <>
+    <SummaryPanel>
       <FigureRow
         figures={[
           {
             label: incomeLabel,
             value: formatSignedCents('income', totals.incomeCents),
-            color: 'income',
+            color: totals.incomeCents > 0 ? 'income' : undefined,
           },
           {
             label: 'Expenses',
             value: formatSignedCents('expense', totals.expenseCents),
-            color: 'expense',
+            color: totals.expenseCents > 0 ? 'expense' : undefined,
           },
           { label: 'Net', value: formatCents(totals.netCents) },
         ]}
       />
-      {query.hasChosenFilter && (
-        <Row>
-          <Fill>
-            <Caption $color="textPrimary">{describeFilter(filter)}</Caption>
-          </Fill>
-          <LinkButton
-            label="Clear"
-            accessibilityLabel="Clear filter"
-            onPress={query.resetFilter}
-          />
-        </Row>
-      )}
-    </>
+    </SummaryPanel>
   );
 }

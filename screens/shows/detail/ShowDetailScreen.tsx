@@ -4,6 +4,7 @@ import { MissingRecordScreen } from '../../../components/feedback/MissingRecordS
 import { HeaderPanel } from '../../../components/layout/HeaderPanel';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { SummaryPanel } from '../../../components/layout/SummaryPanel';
 import { ShowSchedule } from '../../../components/shows/ShowSchedule';
 import { useAccount, useRecord } from '../../../contexts/AccountContext';
 import { getShowName } from '../../../model/shows/show';
@@ -44,11 +45,12 @@ export function ShowDetailScreen({
             />
           )
         }
-      >
-        <ShowSchedule show={show} />
-        <ShowFigures show={show} />
-      </HeaderPanel>
+      />
       <ScrollContent>
+        <SummaryPanel>
+          <ShowSchedule show={show} />
+          <ShowFigures show={show} />
+        </SummaryPanel>
         {!isOwner && <OwnSlotPanel show={show} />}
         <ItinerarySection show={show} />
         <LineupSection show={show} />

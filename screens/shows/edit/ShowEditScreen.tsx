@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ActionBar } from '../../../components/layout/ActionBar';
-import { PaddedStack } from '../../../components/layout/containers';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
+import { FooterMessages } from '../../../components/layout/FooterMessages';
 import { SaveBar } from '../../../components/layout/SaveBar';
 import { ConflictWarnings } from '../../../components/shows/ConflictWarnings';
 import { useAccount } from '../../../contexts/AccountContext';
@@ -61,9 +61,9 @@ export function ShowEditScreen({
   const footer =
     conflicts.length > 0 ? (
       <>
-        <PaddedStack>
+        <FooterMessages>
           <ConflictWarnings conflicts={conflicts} />
-        </PaddedStack>
+        </FooterMessages>
         <ActionBar>
           <Button label="Change time" onPress={clearConflicts} />
           <Button label="Save anyway" variant="warning" onPress={saveShow} />
