@@ -17,6 +17,9 @@ const MAX_GUESSED_COLUMN_COUNT = 100;
 const IGNORED_HEADING_PATTERN = /\b(balance|bal|running|ytd|id)\b/;
 const SUM_HEADING_PATTERN = /\b(total|net|sum|gross)\b/;
 
+/** Matches `300 cash` and `€300`, but not `check 1042`, `3/14` or `7:00`. */
+const AMOUNT_LIKE_PATTERN = /^\W*\d[^:/-]*$/;
+
 interface Column {
   index: number;
   heading: string;
@@ -129,6 +132,19 @@ export function guessColumns(table: CsvTable): ColumnIndexes {
   assignRole('kind', column =>
     hasMajority(column, cell => isValidCell(cell, 'kind')),
   );
+  // An amount column with no readable cell keeps its role, so its rows are skipped with a reason
+  // instead of being imported without that amount.
+  for (const role of AMOUNT_ROLES) {
+    assignRole(
+      role,
+      column =>
+        ROLE_HEADINGS[role].includes(column.heading) &&
+        hasMajority(
+          column,
+          cell => AMOUNT_LIKE_PATTERN.test(cell) && !isDateText(cell),
+        ),
+    );
+  }
   if (!AMOUNT_ROLES.some(role => role in indexes)) {
     // Row numbers and check numbers are amounts too, so a column with cents or a sign comes first.
     assignRole(

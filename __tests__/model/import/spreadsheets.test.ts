@@ -174,3 +174,20 @@ test('a second table with other columns is refused', async () => {
 
   await expect(previewCsv(text)).rejects.toThrow('Row 3 starts a second table');
 });
+
+test('a row whose whole Pay column is unreadable is skipped, not imported as tips alone', async () => {
+  const text = 'Date,Pay,Tips\n2026-03-14,300 cash,42';
+
+  expect(await listSkipReasons(text)).toEqual([
+    'Row 2: “300 cash” isn’t a clear amount in US dollars and cents. Write it like 1234.50.',
+  ]);
+});
+
+test.each(['yes', 'check 1042', '3/14'])(
+  'a Paid column that says %p is not an amount',
+  cell => {
+    const text = `Date,Income,Paid\n2026-03-14,300,${cell}`;
+
+    expect(guessMapping(parseCsvTable(text)).columns.amount).toBeUndefined();
+  },
+);
