@@ -1,11 +1,26 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { splitClockTime, type ClockTime } from '../model/common/clockTime';
-import { getLocalNoon, MINUTE_MS, type IsoDate } from '../model/common/isoDate';
+import {
+  getIsoYear,
+  getLocalNoon,
+  MINUTE_MS,
+  type IsoDate,
+} from '../model/common/isoDate';
 
 /** Formats `date` with a date-fns `pattern`. */
 export function formatIsoDate(date: IsoDate, pattern: string): string {
   return format(getLocalNoon(date), pattern);
+}
+
+/** Formats `date` with a `pattern` that has no year, and appends the year unless it is that of `today`. */
+export function formatWithOptionalYear(
+  date: IsoDate,
+  pattern: string,
+  today: IsoDate,
+): string {
+  const isCurrentYear = getIsoYear(date) === getIsoYear(today);
+  return formatIsoDate(date, isCurrentYear ? pattern : `${pattern}, yyyy`);
 }
 
 /** Returns `Fri, Jan 15, 2027`. */

@@ -1,7 +1,7 @@
 import type { PayHandles } from '../model/account/payHandles';
-import { getIsoYear, type IsoDate } from '../model/common/isoDate';
+import type { IsoDate } from '../model/common/isoDate';
 import type { Payout, PayoutMethod } from '../model/lineup/payout';
-import { formatMediumDate, formatShortDate } from './dates';
+import { formatMediumDate, formatWithOptionalYear } from './dates';
 import { formatCents, formatDecimalDollars } from './money';
 
 export const PAYOUT_METHOD_LABELS: Record<PayoutMethod, string> = {
@@ -20,9 +20,7 @@ const METHOD_PHRASES: Record<PayoutMethod, string> = {
 
 /** Returns `Jan 15`, with the year unless it is that of `today`. */
 export function formatBalanceDate(date: IsoDate, today: IsoDate): string {
-  return getIsoYear(date) === getIsoYear(today)
-    ? formatShortDate(date)
-    : formatMediumDate(date);
+  return formatWithOptionalYear(date, 'MMM d', today);
 }
 
 /** Returns a sentence for `viewerId`: `You paid $250.00 in cash on Jan 15, 2027.` */

@@ -1,12 +1,11 @@
-import { getIsoYear, type IsoDate } from '../model/common/isoDate';
+import type { IsoDate } from '../model/common/isoDate';
 import type { Conflict } from '../model/shows/findConflicts';
 import { getShowName, type ShowStatus } from '../model/shows/show';
 import { getSetStartInstant, type ShowTimes } from '../model/shows/showTimes';
 import {
   formatClockTime,
-  formatFullDate,
-  formatIsoDate,
   formatShortDate,
+  formatWithOptionalYear,
 } from './dates';
 import { formatZoneAbbreviation } from './timeZones';
 
@@ -19,9 +18,7 @@ export const SHOW_STATUS_LABELS: Record<ShowStatus, string> = {
 
 /** Returns `Fri, Jan 15`, with the year unless it is that of `today`. */
 export function formatShowDate(date: IsoDate, today: IsoDate): string {
-  return getIsoYear(date) === getIsoYear(today)
-    ? formatIsoDate(date, 'EEE, MMM d')
-    : formatFullDate(date);
+  return formatWithOptionalYear(date, 'EEE, MMM d', today);
 }
 
 function formatTimeRange({ setStart, setEnd }: ShowTimes): string {

@@ -2,8 +2,8 @@ import { within } from '@testing-library/react-native';
 import { buildUpsert } from '../../model/sync/change';
 import { listKeysWithPrefix } from '../../services/storage/jsonStorage';
 import {
-  renderApp,
   renderSignedInApp,
+  restartApp,
   submitSignIn,
   type RenderedApp,
 } from '../support/renderApp';
@@ -29,11 +29,6 @@ async function sendText(app: RenderedApp, text: string) {
   await app.typeText('Message', text);
   await app.pressControl('Send');
   await app.findByText(text);
-}
-
-function restartApp(app: RenderedApp) {
-  app.unmount();
-  return renderApp(app.services);
 }
 
 function listStoredPageKeys({ services }: RenderedApp, { userId }: TestUser) {

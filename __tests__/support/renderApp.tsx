@@ -67,6 +67,11 @@ export function renderApp(services: FakeServices) {
   };
 }
 
+export function restartApp(app: RenderedApp) {
+  app.unmount();
+  return renderApp(app.services);
+}
+
 /** Renders the app, signs `user` in through its screens, and waits for Home. */
 export async function renderSignedInApp(
   server: TestServer,

@@ -15,3 +15,12 @@ export function refreshSubscriptionsAt(server: TestServer, isoTime: string) {
   server.clock.setTime(isoTime);
   return refreshSubscriptions(server.context);
 }
+
+/** Resolves to `accepted`, or to the code of the refusal. */
+export async function claimToken(store: string, user: TestUser, token: string) {
+  const { status, data } = await user.http.post('/subscription/purchases', {
+    store,
+    token,
+  });
+  return status === 204 ? 'accepted' : data.code;
+}

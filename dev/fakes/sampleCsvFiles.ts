@@ -22,7 +22,7 @@ Date,Description,Venue,Amount
 10/07/2026,19:45:00,PDT,Ray Tull,General Payment,Denied,USD,60.00,-2.10,57.90,,lesson
 `,
   'cash-app.csv': `Date,Transaction ID,Transaction Type,Currency,Amount,Fee,Net Amount,Asset Type,Asset Price,Asset Amount,Status,Notes,Name of sender/receiver,Account
-2026-10-06 19:56:39 EDT,,P2P,USD,$100.00,-$2.90,$97.10,,,,COMPLETE,two lessons,Ivy Marsh,Cash Balance
+2026-10-06 18:22:05 EDT,,P2P,USD,$100.00,-$2.90,$97.10,,,,COMPLETE,two lessons,Ivy Marsh,Cash Balance
 2026-10-07 08:10:02 EDT,,Withdrawal,USD,-$80.00,-$1.40,-$78.60,,,,COMPLETE,,,Visa Debit
 2026-10-08 23:41:17 EDT,,Cash Card,USD,-$9.15,$0.00,-$9.15,,,,FAILED,TACO BELL 0412,,Cash Balance
 `,
@@ -38,7 +38,7 @@ Account Activity,,,,,,,,,,,
 `,
   'chase.csv': `Details,Posting Date,Description,Amount,Type,Balance,Check or Slip #
 DEBIT,10/02/2026,"STARBUCKS STORE 1189     NASHVILLE TN",-5.75,DEBIT_CARD,2494.25,,
-CREDIT,10/05/2026,"GIGSALAD PAYOUT 0412",427.50,ACH_CREDIT,2921.75,,
+CREDIT,10/05/2026,"GIGSALAD INC PPD 7781",427.50,ACH_CREDIT,2921.75,,
 CREDIT,10/06/2026,"Online Transfer from SAV ...4410",300.00,ACCT_XFER,3221.75,,
 DEBIT,10/07/2026,"Payment to Chase card ending in 9921",-250.00,LOAN_PMT,2971.75,,
 `,

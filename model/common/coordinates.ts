@@ -43,7 +43,7 @@ export function getBoundingBox(
   };
 }
 
-/** Rounds to 0.01 degrees, about 1 km, so repeated matching cannot locate a home. */
+/** Rounds to 0.01 degrees, about 1 km, so that distance searches do not reveal an address. */
 export function roundHomeCoordinate(degrees: number): number {
   return Math.round(degrees * 100) / 100;
 }

@@ -1,7 +1,7 @@
 import { groupItems } from '../common/collections';
 import { DAY_MS } from '../common/isoDate';
 import type { MoneyEntry, MoneyEntryFields } from '../money/moneyEntry';
-import { getDateRange } from './dateRange';
+import { getDateBounds } from './dateBounds';
 
 const MAX_DAYS_EARLY = 3;
 const MAX_DAYS_LATE = 4;
@@ -94,7 +94,7 @@ export function matchEntries(
   rows: readonly IdentifiedRow[],
   entries: readonly MoneyEntry[],
 ): Map<string, MoneyEntry> {
-  const { firstDate, lastDate } = getDateRange(rows.map(row => row.fields));
+  const { firstDate, lastDate } = getDateBounds(rows.map(row => row.fields));
   // An imported entry outside this file's dates is from another period's statement.
   const isFromOtherPeriod = ({ importId, date }: MoneyEntry): boolean =>
     importId !== null && (date < firstDate || date > lastDate);

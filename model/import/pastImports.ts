@@ -1,8 +1,8 @@
 import { groupItems } from '../common/collections';
 import type { MoneyEntry } from '../money/moneyEntry';
-import { getDateRange, type DateRange } from './dateRange';
+import { getDateBounds, type DateBounds } from './dateBounds';
 
-export interface PastImport extends DateRange {
+export interface PastImport extends DateBounds {
   id: string;
   /** Epoch milliseconds of the oldest change among `entries`. */
   importedAt: number;
@@ -20,7 +20,7 @@ export function listPastImports(
         (oldest, entry) => Math.min(oldest, entry.updatedAt),
         Infinity,
       );
-      pastImports.push({ id, importedAt, entries, ...getDateRange(entries) });
+      pastImports.push({ id, importedAt, entries, ...getDateBounds(entries) });
     }
   }
   return pastImports.sort((left, right) => right.importedAt - left.importedAt);

@@ -24,11 +24,8 @@ function createWeekdayRule(
 function getEasterDate(year: number): IsoDate {
   const dayCount = (19 * (year % 19) + 24) % 30;
   const fullMoonOffset = dayCount >= 28 ? dayCount - 1 : dayCount;
-  const fullMocreateFixedRule = addDaysToIsoDate(
-    `${year}-03-21`,
-    fullMoonOffset,
-  );
-  return getWeekdayOnOrAfter(addDaysToIsoDate(fullMocreateFixedRule, 1), 0);
+  const fullMoonDate = addDaysToIsoDate(`${year}-03-21`, fullMoonOffset);
+  return getWeekdayOnOrAfter(addDaysToIsoDate(fullMoonDate, 1), 0);
 }
 
 /** Each name is in lower case, and is not anchored. */

@@ -24,8 +24,8 @@ function completeShowIfDue(show: Show, now: number): Show {
 
 /**
  * Returns `books` as they stand at `now`: the show completed if it is due, with its fee income,
- * its payouts and their entries. It is pure and idempotent. The server stores the result,
- * and an offline app displays the same result under the same ids.
+ * its payouts and their entries. It is pure and idempotent, so the server and an
+ * offline phone derive equal records with equal ids.
  */
 export function deriveShowMoney(books: ShowBooks, now: number): ShowBooks {
   const show = completeShowIfDue(books.show, now);

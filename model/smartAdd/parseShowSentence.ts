@@ -66,7 +66,7 @@ export function parseShowSentence(text: string, now: Date): ParsedShow {
     venueName,
     musicianNames: musicians.map(({ name }) => name),
     musicians,
-    // A side player logs a show alone, with their own pay as the fee.
+    // With no players named, "$150 each" is what the user earns.
     feeCents:
       statedFeeCents ?? (musicians.length === 0 ? playerPayCents : null),
     playerPayCents,

@@ -3,7 +3,7 @@ import { sumAmounts } from '../money/amounts';
 import type { MoneyEntry } from '../money/moneyEntry';
 import { calculateTotals, type Totals } from '../money/totals';
 
-/** The steps from income minus expenses to taxable profit. */
+/** `taxableCents` is `netCents` plus the expenses that are not deductible. */
 export interface TaxableProfit extends Totals {
   /** Half of food is deductible. */
   nondeductibleFoodCents: number;

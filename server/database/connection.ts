@@ -10,7 +10,7 @@ const CONNECTION_TIMEOUT_MS = 20_000;
 function createTypeParsers(): TypeOverrides {
   const parseTimestamp = types.getTypeParser(types.builtins.TIMESTAMPTZ);
   const parsers = new TypeOverrides();
-  // pg's default, a local Date, can move January 1 into the previous tax year.
+  // Dates stay text. As a local Date, pg's default, one can shift by a day and change its tax year.
   parsers.setTypeParser(types.builtins.DATE, value => value);
   parsers.setTypeParser(types.builtins.TIME, value => value.slice(0, 5));
   parsers.setTypeParser(types.builtins.TIMESTAMPTZ, value =>

@@ -38,7 +38,7 @@ test('a Cash App statement keeps the fee of a withdrawal, and not the withdrawal
 
 test('a Cash App statement with the id first is read without its "Cash in"', async () => {
   const statement = `Transaction ID,Date,Transaction Type,Currency,Amount,Fee,Net Amount,Status,Notes,Name of sender/receiver
-k1,2026-10-06 19:56:39 EDT,Received P2P,USD,$20,$0,$20,PAYMENT DEPOSITED,tip,Lou Park
+k1,2026-10-06 18:22:05 EDT,Received P2P,USD,$20,$0,$20,PAYMENT DEPOSITED,tip,Lou Park
 k2,2026-10-07 10:00:00 EDT,Cash in,USD,$75,$0,$75,TRANSFER SENT,,`;
 
   expect(await listImportedRows(statement)).toEqual([
@@ -58,7 +58,7 @@ test('a Venmo statement is read without its titles, balances and transfer', asyn
 test('a Chase statement is read without its transfer and card payment', async () => {
   expect(await listImportedRows(SAMPLE_CSV_FILES['chase.csv'])).toEqual([
     ['2026-10-02', -575, 'food', 'STARBUCKS STORE 1189 NASHVILLE TN'],
-    ['2026-10-05', 42_750, 'show', 'GIGSALAD PAYOUT 0412'],
+    ['2026-10-05', 42_750, 'show', 'GIGSALAD INC PPD 7781'],
   ]);
 });
 

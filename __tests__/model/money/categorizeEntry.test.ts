@@ -61,7 +61,7 @@ test('a keyword takes precedence over a show link', () => {
   ).toBe('tips');
 });
 
-test('a user’s correction is reused for the same note', () => {
+test('a note gets the category that the user last chose for it', () => {
   const suggestCategory = createCategorySuggester([
     {
       kind: 'expense',

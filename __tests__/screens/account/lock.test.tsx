@@ -8,6 +8,7 @@ import {
   createTestServices,
   renderApp,
   renderSignedInApp,
+  restartApp,
   signOut,
   submitSignIn,
   type RenderedApp,
@@ -31,11 +32,6 @@ async function setUpLock() {
   await app.pressControl('Turn on the lock');
   await app.findByLabelText('Home tab');
   return { theo, app };
-}
-
-function restartApp(app: RenderedApp) {
-  app.unmount();
-  return renderApp(app.services);
 }
 
 async function restartAtPassword(app: RenderedApp) {

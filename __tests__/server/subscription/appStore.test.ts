@@ -6,22 +6,14 @@ import {
 import { setUpStoreServer } from '../../support/stores/setUpStoreServer';
 import {
   AFTER_TRIAL,
+  claimToken,
   pullSubscription,
   refreshSubscriptionsAt,
 } from '../../support/subscription';
-import { signUpUser, type TestUser } from '../../support/testUser';
+import { signUpUser } from '../../support/testUser';
 
 const appStore = createMockAppStore();
 const server = setUpStoreServer(appStore);
-
-/** Returns the refusal's code, or `accepted`. */
-async function claimToken(user: TestUser, token: string) {
-  const { status, data } = await user.http.post('/subscription/purchases', {
-    store: 'appStore',
-    token,
-  });
-  return status === 204 ? 'accepted' : data.code;
-}
 
 async function buySubscription(transactionFields = {}) {
   const theo = await signUpUser(server, 'Theo');
@@ -34,7 +26,7 @@ async function buySubscription(transactionFields = {}) {
 
 async function createSubscriber() {
   const { theo, purchase } = await buySubscription();
-  await claimToken(theo, purchase.token);
+  await claimToken('appStore', theo, purchase.token);
   return { theo, purchase };
 }
 
@@ -52,7 +44,7 @@ test('a purchase gives access until three days after its renewal date', async ()
 test('claiming a purchase again adds no time', async () => {
   const { theo, purchase } = await createSubscriber();
 
-  expect(await claimToken(theo, purchase.token)).toBe('accepted');
+  expect(await claimToken('appStore', theo, purchase.token)).toBe('accepted');
   expect((await pullSubscription(theo)).expiresAt).toBe(
     '2027-03-04T00:00:00.000Z',
   );
@@ -64,7 +56,9 @@ test('a forged purchase is refused', async () => {
     purchase.transaction,
   );
 
-  expect(await claimToken(theo, forgedToken)).toBe('purchase_invalid');
+  expect(await claimToken('appStore', theo, forgedToken)).toBe(
+    'purchase_invalid',
+  );
 });
 
 test.each([
@@ -74,14 +68,20 @@ test.each([
 ])('a purchase with %j is refused', async transactionFields => {
   const { theo, purchase } = await buySubscription(transactionFields);
 
-  expect(await claimToken(theo, purchase.token)).toBe('purchase_invalid');
+  expect(await claimToken('appStore', theo, purchase.token)).toBe(
+    'purchase_invalid',
+  );
 });
 
 test('a purchase replayed by another account is refused, even before its buyer claims it', async () => {
   const { purchase } = await buySubscription();
 
   expect(
-    await claimToken(await signUpUser(server, 'Dana'), purchase.token),
+    await claimToken(
+      'appStore',
+      await signUpUser(server, 'Dana'),
+      purchase.token,
+    ),
   ).toBe('purchase_taken');
 });
 
@@ -89,14 +89,18 @@ test('a token signed before a refund is refused after it', async () => {
   const { theo, purchase } = await buySubscription();
   purchase.status = APP_STORE_STATUSES.revoked;
 
-  expect(await claimToken(theo, purchase.token)).toBe('purchase_inactive');
+  expect(await claimToken('appStore', theo, purchase.token)).toBe(
+    'purchase_inactive',
+  );
 });
 
 test('a store outage during a claim leaves the trial unchanged', async () => {
   const { theo, purchase } = await buySubscription();
   purchase.httpStatus = 500;
 
-  expect(await claimToken(theo, purchase.token)).toBe('store_unavailable');
+  expect(await claimToken('appStore', theo, purchase.token)).toBe(
+    'store_unavailable',
+  );
   expect((await pullSubscription(theo)).state).toBe('trial');
 });
 
@@ -165,7 +169,7 @@ test('a subscription bought again from another account leaves the first one', as
   const dana = await signUpUser(server, 'Dana');
   purchase.transaction.appAccountToken = dana.userId;
 
-  await claimToken(dana, purchase.token);
+  await claimToken('appStore', dana, purchase.token);
 
   expect((await pullSubscription(dana)).state).toBe('active');
   expect((await pullSubscription(theo)).state).toBe('trial');

@@ -3,22 +3,14 @@ import { createMockGooglePlay } from '../../support/stores/mockGooglePlay';
 import { setUpStoreServer } from '../../support/stores/setUpStoreServer';
 import {
   AFTER_TRIAL,
+  claimToken,
   pullSubscription,
   refreshSubscriptionsAt,
 } from '../../support/subscription';
-import { signUpUser, type TestUser } from '../../support/testUser';
+import { signUpUser } from '../../support/testUser';
 
 const googlePlay = createMockGooglePlay();
 const server = setUpStoreServer(googlePlay);
-
-/** Returns the refusal's code, or `accepted`. */
-async function claimToken(user: TestUser, token: string) {
-  const { status, data } = await user.http.post('/subscription/purchases', {
-    store: 'googlePlay',
-    token,
-  });
-  return status === 204 ? 'accepted' : data.code;
-}
 
 async function buySubscription() {
   const theo = await signUpUser(server, 'Theo');
@@ -27,7 +19,7 @@ async function buySubscription() {
 
 async function createSubscriber() {
   const { theo, purchase } = await buySubscription();
-  await claimToken(theo, purchase.token);
+  await claimToken('googlePlay', theo, purchase.token);
   return { theo, purchase };
 }
 
@@ -37,7 +29,7 @@ async function createReplacedSubscriber() {
   const dana = await signUpUser(server, 'Dana');
   const successor = googlePlay.addSubscription(dana.userId);
   successor.resource.linkedPurchaseToken = purchase.token;
-  await claimToken(dana, successor.token);
+  await claimToken('googlePlay', dana, successor.token);
   return { theo, purchase };
 }
 
@@ -62,7 +54,7 @@ test('an accepted purchase is acknowledged', async () => {
 test('a failed acknowledgement is retried within a day', async () => {
   const { theo, purchase } = await buySubscription();
   purchase.acknowledgeHttpStatus = 503;
-  await claimToken(theo, purchase.token);
+  await claimToken('googlePlay', theo, purchase.token);
   purchase.acknowledgeHttpStatus = 204;
 
   await refreshSubscriptionsAt(server, '2027-01-09T12:00:00-06:00');
@@ -73,16 +65,18 @@ test('a failed acknowledgement is retried within a day', async () => {
 });
 
 test('a forged token is refused', async () => {
-  expect(await claimToken(await signUpUser(server, 'Theo'), 'forged')).toBe(
-    'purchase_invalid',
-  );
+  expect(
+    await claimToken('googlePlay', await signUpUser(server, 'Theo'), 'forged'),
+  ).toBe('purchase_invalid');
 });
 
 test('another app’s purchase is refused', async () => {
   const { theo, purchase } = await buySubscription();
   purchase.packageName = 'com.example.other';
 
-  expect(await claimToken(theo, purchase.token)).toBe('purchase_invalid');
+  expect(await claimToken('googlePlay', theo, purchase.token)).toBe(
+    'purchase_invalid',
+  );
 });
 
 test.each([
@@ -96,7 +90,9 @@ test.each([
   const { theo, purchase } = await buySubscription();
   purchase.resource.subscriptionState = `SUBSCRIPTION_STATE_${state}`;
 
-  expect(await claimToken(theo, purchase.token)).toBe(expectedResult);
+  expect(await claimToken('googlePlay', theo, purchase.token)).toBe(
+    expectedResult,
+  );
 });
 
 test('a purchase that names no account activates only one of two concurrent claimants', async () => {
@@ -106,7 +102,9 @@ test('a purchase that names no account activates only one of two concurrent clai
   ];
   const { token } = googlePlay.addSubscription(undefined);
 
-  const results = await Promise.all(users.map(user => claimToken(user, token)));
+  const results = await Promise.all(
+    users.map(user => claimToken('googlePlay', user, token)),
+  );
 
   expect(results.sort()).toEqual(['accepted', 'purchase_taken']);
 });
@@ -114,9 +112,9 @@ test('a purchase that names no account activates only one of two concurrent clai
 test('a new account can restore the purchase of an account that no longer exists', async () => {
   const { token } = googlePlay.addSubscription(randomUUID());
 
-  expect(await claimToken(await signUpUser(server, 'Theo'), token)).toBe(
-    'accepted',
-  );
+  expect(
+    await claimToken('googlePlay', await signUpUser(server, 'Theo'), token),
+  ).toBe('accepted');
 });
 
 test('a canceled subscription ends exactly when its paid period does', async () => {
@@ -150,5 +148,7 @@ test('a purchase ends the one that its linkedPurchaseToken names', async () => {
 test('a replaced token cannot be claimed again', async () => {
   const { theo, purchase } = await createReplacedSubscriber();
 
-  expect(await claimToken(theo, purchase.token)).toBe('purchase_inactive');
+  expect(await claimToken('googlePlay', theo, purchase.token)).toBe(
+    'purchase_inactive',
+  );
 });

@@ -7,7 +7,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MAX_DATE_LENGTH = 60;
 const WEEKDAY_PATTERN = regex`^${WEEKDAY}[.,]*\s+`;
-/** Matches `t01:39:54z`, ` 19:56:39 edt` and `, at 8:00 pm`. */
+/** Matches `t01:39:54z`, ` 18:22:05 edt` and `, at 8:00 pm`. */
 const TIME_PATTERN =
   /(t|,?\s+(at\s+)?)\d{1,2}:\d\d[\d:.]*\s*([ap]m)?\s*[a-z]{0,4}([+-][\d:]+)?$/;
 const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)\b/;

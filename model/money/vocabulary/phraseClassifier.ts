@@ -28,7 +28,7 @@ const WEIGHTS: Record<keyof PhraseLists, number> = {
   hints: 1,
 };
 
-// The words after one of these give context, not the subject: "cab home with my amp".
+// The words after one of these give context, not the subject: "taxi to the club with my drums".
 const CONTEXT_WORDS = new Set(
   'for with w at after before during to on in from while near en'.split(' '),
 );
