@@ -1,4 +1,5 @@
 import type { AuthResponse } from '../model/account/credentials';
+import type { SessionEndReason } from '../services/api/ApiClient';
 import type { StoreServices } from '../services/Services';
 import { removeKeys } from '../services/storage/jsonStorage';
 import {
@@ -31,7 +32,7 @@ export interface Account extends AccountConnection, AccountFeatures {
 export async function openAccount(
   services: StoreServices,
   session: AuthResponse,
-  onUnauthenticated: () => void,
+  onUnauthenticated: (reason: SessionEndReason) => void,
 ): Promise<Account> {
   const connection = await openAccountConnection(
     services,

@@ -1,7 +1,11 @@
 import type { Socket } from 'socket.io-client';
 import type { AuthResponse } from '../model/account/credentials';
 import type { Change } from '../model/sync/change';
-import { createApiClient, type ApiClient } from '../services/api/ApiClient';
+import {
+  createApiClient,
+  type ApiClient,
+  type SessionEndReason,
+} from '../services/api/ApiClient';
 import type { KeyValueStorage } from '../services/device/KeyValueStorage';
 import { generateId } from '../services/generateId';
 import { openRealtimeConnection } from '../services/realtime/openRealtimeConnection';
@@ -41,7 +45,7 @@ export interface AccountConnection extends AccountResource {
 export async function openAccountConnection(
   services: SyncServices,
   { userId, token }: AuthResponse,
-  onUnauthenticated: () => void,
+  onUnauthenticated: (reason: SessionEndReason) => void,
 ): Promise<AccountConnection> {
   const storage = services.openStorage(`account-${userId}`);
   const { replica, recordStore } = await openRecordStore(

@@ -3,7 +3,10 @@ import type { AccountDeletion } from '../model/account/accountDeletion';
 import type { AuthResponse, Credentials } from '../model/account/credentials';
 import { getUserMessage } from '../model/common/UserFacingError';
 import { requestAccountDeletion } from '../services/api/accountApi';
-import { createApiClient } from '../services/api/ApiClient';
+import {
+  createApiClient,
+  type SessionEndReason,
+} from '../services/api/ApiClient';
 import {
   requestLogin,
   requestLogout,
@@ -25,7 +28,7 @@ export const SESSION_SECRET_NAME = 'session';
 export type Session =
   | { status: 'loading' }
   | { status: 'failed'; message: string }
-  | { status: 'signedOut'; reason: 'none' | 'revoked' | 'deleted' }
+  | { status: 'signedOut'; reason: 'none' | SessionEndReason }
   | { status: 'signedIn'; account: Account; lockStore: LockStore };
 
 export interface SessionState {
@@ -71,13 +74,29 @@ export function createSessionStore(
       }
     };
 
+    // The token goes last, so that an interrupted erasure starts again at the next sync.
+    const eraseAccount = async (account: Account): Promise<void> => {
+      if (getAccount() === account) {
+        setState({ session: { status: 'signedOut', reason: 'deleted' } });
+        await account.close();
+        await account.clearSyncedData();
+        await account.clearUnsentData();
+        await deleteLockSecret(keychain, account.userId);
+        await keychain.deleteSecret(SESSION_SECRET_NAME);
+      }
+    };
+
     const startSession = async (
       auth: AuthResponse,
       source: SessionSource,
     ): Promise<void> => {
       const lockStore = await openLockStore(services, auth.userId, source);
-      const account: Account = await openAccount(services, auth, () => {
-        enqueueTask(() => handleRevocation(account));
+      const account: Account = await openAccount(services, auth, reason => {
+        enqueueTask(() =>
+          reason === 'deleted'
+            ? eraseAccount(account)
+            : handleRevocation(account),
+        );
       });
       setState({ session: { status: 'signedIn', account, lockStore } });
     };
@@ -124,12 +143,7 @@ export function createSessionStore(
       const account = getAccount();
       if (account) {
         await requestAccountDeletion(account.api, deletion);
-        await keychain.deleteSecret(SESSION_SECRET_NAME);
-        await deleteLockSecret(keychain, account.userId);
-        setState({ session: { status: 'signedOut', reason: 'deleted' } });
-        await account.close();
-        await account.clearSyncedData();
-        await account.clearUnsentData();
+        await eraseAccount(account);
       }
     };
 

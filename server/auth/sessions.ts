@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../model/common/isoDate';
+import type { Database } from '../database/tables';
 import { HttpError } from '../http/HttpError';
 import { getSessionRoom } from '../realtime/rooms';
 import type { ServerContext } from '../ServerContext';
@@ -32,6 +33,41 @@ export async function createSession(
   return token;
 }
 
+/** Makes the tokens of `userId` answer `account_deleted` once their sessions are deleted with the account. */
+export async function recordDeletedAccountSessions(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await database
+    .insertInto('deletedAccountSessions')
+    .columns(['tokenHash'])
+    .expression(
+      database
+        .selectFrom('sessions')
+        .select('tokenHash')
+        .where('userId', '=', userId),
+    )
+    .execute();
+}
+
+/**
+ * A device erases its data on `account_deleted`, so only a recorded deletion has that code.
+ * A missing account is not enough: a database restore loses accounts too.
+ */
+async function createSessionError(
+  database: Database,
+  tokenHash: string,
+): Promise<HttpError> {
+  const deletedSession = await database
+    .selectFrom('deletedAccountSessions')
+    .select('tokenHash')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return deletedSession
+    ? new HttpError(401, 'account_deleted', 'This account was deleted.')
+    : new HttpError(401, 'unauthenticated', 'Please sign in again.');
+}
+
 /** Returns the session of `token`, and extends it at most once a day. Throws a 401 if there is none. */
 export async function authenticateToken(
   context: ServerContext,
@@ -45,7 +81,7 @@ export async function authenticateToken(
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
   if (!row || Date.parse(row.expiresAt) <= now) {
-    throw new HttpError(401, 'unauthenticated', 'Please sign in again.');
+    throw await createSessionError(context.database, tokenHash);
   }
   if (row.expiresAt < getExpiry(now - DAY_MS)) {
     await context.database

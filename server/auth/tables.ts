@@ -7,4 +7,5 @@ export interface AuthTables {
     createdAt: string;
   };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
+  deletedAccountSessions: { tokenHash: string };
 }

@@ -36,11 +36,14 @@ export interface ApiClient {
   sendRequest<Body = void>(config: AxiosRequestConfig): Promise<Body>;
 }
 
+/** Why the server refuses a token: its session ended, or its account was deleted. */
+export type SessionEndReason = 'revoked' | 'deleted';
+
 interface ApiSession {
   token: string;
   /** Aborts the requests in progress. */
   signal: AbortSignal;
-  onUnauthenticated(): void;
+  onUnauthenticated(reason: SessionEndReason): void;
 }
 
 function convertAxiosError({
@@ -75,7 +78,9 @@ export function createApiClient(
       } catch (error) {
         const apiError = isAxiosError(error) ? convertAxiosError(error) : error;
         if (hasErrorCode(apiError, 'unauthenticated')) {
-          session?.onUnauthenticated();
+          session?.onUnauthenticated('revoked');
+        } else if (hasErrorCode(apiError, 'account_deleted')) {
+          session?.onUnauthenticated('deleted');
         }
         throw apiError;
       }

@@ -10,6 +10,7 @@ import {
   renderSignedInApp,
   type RenderedApp,
 } from '../../support/renderApp';
+import { openDevice } from '../../support/testDevice';
 import { setUpTestServer } from '../../support/testServer';
 import { PASSWORD, signUpUser, type TestUser } from '../../support/testUser';
 
@@ -104,6 +105,46 @@ test('deletion leaves no records, unsent receipts or secrets on the phone', asyn
       ...(await unsentReceipts.listIds()),
     ]).toEqual([]),
   );
+});
+
+test('a deletion on another device erases this phone at its next sync', async () => {
+  const app = await renderSignedInApp(server, theo);
+  const { openStorage, isOnline } = app.services;
+  isOnline.setValue(false);
+  await theo.http.post('/account/deletion', {
+    phrase: 'delete my account',
+    password: PASSWORD,
+  });
+
+  isOnline.setValue(true);
+  await app.findByText('Your account is deleted');
+
+  await waitFor(async () =>
+    expect([
+      ...(await openStorage(`account-${theo.userId}`).getAllKeys()),
+      ...(await openStorage('fake-keychain').getAllKeys()),
+    ]).toEqual([]),
+  );
+});
+
+test('an account that a database restore lost stays on the phone', async () => {
+  await theo.saveChanges(buildNewEntry({ note: 'strings' }));
+  const app = await renderSignedInApp(server, theo);
+  const { openStorage, isOnline } = app.services;
+  isOnline.setValue(false);
+  await server.context.database
+    .deleteFrom('accounts')
+    .where('id', '=', theo.userId)
+    .execute();
+
+  isOnline.setValue(true);
+  await waitFor(async () =>
+    expect(await app.services.keychain.readSecret('session')).toBeNull(),
+  );
+
+  const storage = openStorage(`account-${theo.userId}`);
+  const phone = await openDevice(server, theo, { storage });
+  expect(phone.listRecords('moneyEntry')).toMatchObject([{ note: 'strings' }]);
 });
 
 test('sign-up links to the terms on the server', async () => {

@@ -1,3 +1,4 @@
+import { recordDeletedAccountSessions } from '../../auth/sessions';
 import { removeUserFromChats } from '../../chats/removeUserFromChats';
 import type { Database } from '../../database/tables';
 import { removeUserFromFillRequests } from '../../fill/removeUserFromFillRequests';
@@ -47,6 +48,7 @@ export async function deleteAccount(
     await unlinkContacts(transaction, userId);
     await eraseRejectionMessages(transaction, userId);
     await eraseNotifications(transaction, userId);
+    await recordDeletedAccountSessions(database, userId);
     transaction.runBeforeCommit(() => deleteOwnRows(database, userId));
   });
   context.sockets

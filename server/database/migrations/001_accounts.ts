@@ -18,6 +18,11 @@ CREATE TABLE sessions (
 CREATE INDEX ON sessions (user_id);
 CREATE INDEX ON sessions (expires_at);
 
+-- Lets a deleted account's other devices learn of the deletion. It identifies no user.
+CREATE TABLE deleted_account_sessions (
+  token_hash text COLLATE "C" PRIMARY KEY
+);
+
 CREATE TABLE subscriptions (
   user_id record_id PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
   state text NOT NULL CHECK (state IN ('trial', 'active', 'expired')),
