@@ -10,8 +10,8 @@ export type ChatType = 'band' | 'show';
 export const MAX_UNREAD_COUNT = 100;
 
 /**
- * A chat as one member receives it. The server creates it at the first `join` or message, so a
- * show whose chat nobody opens has no record.
+ * A chat as one member receives it. The server creates it at the first `join` or message, or when
+ * a second user is confirmed for its show.
  */
 export interface Chat {
   id: string;

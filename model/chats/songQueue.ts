@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { idSchema } from '../common/fieldSchemas';
 import { sortSetlistEntries, type SetlistEntry } from '../songs/setlistEntry';
 
-/** The payload of `queue:advance`. It names the song, so two taps on one song move the queue once. */
+/** The payload of `queue:advance`. */
 export const queueStepSchema = z.object({
   chatId: idSchema,
-  entryId: idSchema,
+  /** The song that the sender sees, so two taps on it move the queue once. */
+  entryId: idSchema.optional(),
   /** False steps back to the song. */
   played: z.boolean().default(true),
 });

@@ -7,7 +7,7 @@ import { lockBand } from '../bands/lockBand';
 import type { Database } from '../database/tables';
 import { HttpError } from '../http/HttpError';
 import type { RecordTransaction } from '../sync/RecordTransaction';
-import { lockChats, replaceChatMembers } from './chatMembers';
+import { insertChat, lockChats, replaceChatMembers } from './chatMembers';
 import type { ChatRow } from './tables';
 
 /** It is the same for a chat that does not exist, so it reveals nothing to a non-member. */
@@ -63,16 +63,7 @@ async function createChat(
   if (!key || !memberIds.includes(userId)) {
     throw createNotMemberError();
   }
-  await transaction.database
-    .insertInto('chats')
-    .values({
-      id: chatId,
-      showId: key.type === 'show' ? key.parentId : null,
-      bandId: key.type === 'band' ? key.parentId : null,
-      lastSequence: 0,
-    })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+  await insertChat(transaction.database, key.type, key.parentId);
   const [chat] = await lockChats(transaction.database, [chatId]);
   await replaceChatMembers(transaction, chat, memberIds);
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { getChatId, type ChatType } from '../../model/chats/chat';
 import type { Database } from '../database/tables';
 import type { RecordTransaction } from '../sync/RecordTransaction';
 import { publishChat } from './chatViews';
@@ -18,6 +19,24 @@ export async function lockChats(
     .where('id', '=', sql<string>`ANY(${chatIds}::text[])`)
     .orderBy('id')
     .forUpdate()
+    .execute();
+}
+
+/** Creates the chat of the locked band or show `parentId`, with no members, unless it exists. */
+export async function insertChat(
+  database: Database,
+  type: ChatType,
+  parentId: string,
+): Promise<void> {
+  await database
+    .insertInto('chats')
+    .values({
+      id: getChatId(type, parentId),
+      showId: type === 'show' ? parentId : null,
+      bandId: type === 'band' ? parentId : null,
+      lastSequence: 0,
+    })
+    .onConflict(conflict => conflict.doNothing())
     .execute();
 }
 

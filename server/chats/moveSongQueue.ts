@@ -1,3 +1,4 @@
+import { parseChatId } from '../../model/chats/chat';
 import { getSongQueue, type QueueStep } from '../../model/chats/songQueue';
 import { HttpError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
@@ -15,20 +16,23 @@ export async function moveSongQueue(
   step: QueueStep,
 ): Promise<{ hasMoved: boolean }> {
   await requireActiveSubscription(context, userId);
+  const key = parseChatId(step.chatId);
+  if (key?.type !== 'show') {
+    throw new HttpError(
+      400,
+      'invalid',
+      'chatId: Only a show’s chat has a song queue.',
+    );
+  }
+  const showId = key.parentId;
   return runTransaction(context, userId, async transaction => {
     const { records, now } = transaction;
-    const { showId } = await lockMemberChat(transaction, userId, step.chatId);
-    if (showId === null) {
-      throw new HttpError(
-        400,
-        'invalid',
-        'chatId: A band’s chat has no song queue.',
-      );
-    }
+    // A push locks a show before its chat, so the reverse order here would deadlock.
     await transaction.lockShows([showId]);
+    await lockMemberChat(transaction, userId, step.chatId);
     const queue = getSongQueue(records.listByShow('setlistEntry', showId));
     const entry = step.played ? queue.current : queue.previous;
-    if (entry?.id !== step.entryId) {
+    if (!entry || (step.entryId && step.entryId !== entry.id)) {
       return { hasMoved: false };
     }
     records.putRecord('setlistEntry', {

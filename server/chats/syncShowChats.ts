@@ -2,13 +2,13 @@ import { getChatId, listShowChatMemberIds } from '../../model/chats/chat';
 import { isDeepEqual } from '../../model/common/comparison';
 import type { ShowSnapshot } from '../../model/sync/buildShowRecords';
 import type { RecordTransaction, ShowChange } from '../sync/RecordTransaction';
-import { lockChats, replaceChatMembers } from './chatMembers';
+import { insertChat, lockChats, replaceChatMembers } from './chatMembers';
 
 function listMemberIds(snapshot: ShowSnapshot | undefined): string[] {
   return snapshot ? listShowChatMemberIds(snapshot.show, snapshot.members) : [];
 }
 
-/** Applies changed lineups to their chats, and deletes the chats of deleted shows. */
+/** Applies changed lineups to their chats. A second member creates one, and deleting the show deletes it. */
 export async function syncShowChats(
   transaction: RecordTransaction,
   changes: ShowChange[],
@@ -18,6 +18,9 @@ export async function syncShowChats(
     const memberIds = listMemberIds(after);
     if (before && !isDeepEqual(listMemberIds(before), memberIds)) {
       memberIdsByChat.set(getChatId('show', showId), memberIds);
+      if (memberIds.length > 1) {
+        await insertChat(transaction.database, 'show', showId);
+      }
     }
   }
   const chatIds = [...memberIdsByChat.keys()];

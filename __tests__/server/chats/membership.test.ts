@@ -200,3 +200,11 @@ describe('removeUserFromChats', () => {
     expect(await dana.pullRecords('chat')).toEqual([]);
   });
 });
+
+test('confirming a player publishes the show’s chat before anyone joins it', async () => {
+  const { dana, showId } = await createShowChat(server);
+
+  expect(await dana.pullRecords('chat')).toMatchObject([
+    { id: `show-chat:${showId}`, lastSequence: 0 },
+  ]);
+});

@@ -1,4 +1,5 @@
 import { getSongQueue } from '../../../model/chats/songQueue';
+import { waitForBlockedQuery } from '../../support/blockedQueries';
 import { createShowChat } from '../../support/showChat';
 import { setUpTestServer } from '../../support/testServer';
 import { connectSocket } from '../../support/testSocket';
@@ -72,4 +73,40 @@ test('a player who has not confirmed cannot advance the queue', async () => {
   const { error } = await tapSong(marcus, 0);
 
   expect(error.code).toBe('forbidden');
+});
+
+test('a step that names no song advances the current one', async () => {
+  const { dana, chatId, pullCurrentTitle } = await createSongQueue();
+  const { socket } = await connectSocket(server, dana);
+
+  await socket.emitWithAck('queue:advance', { chatId });
+
+  expect(await pullCurrentTitle()).toBe('Ballad');
+});
+
+test('a step that waits for its show’s lock holds no lock on the chat', async () => {
+  const { dana, showId, chatId, tapSong } = await createSongQueue();
+  const { database } = server.context;
+  let step;
+
+  const unlockedChats = await database.transaction().execute(async push => {
+    await push
+      .selectFrom('shows')
+      .select('id')
+      .where('id', '=', showId)
+      .forUpdate()
+      .execute();
+    step = tapSong(dana, 0);
+    await waitForBlockedQuery(database);
+    return push
+      .selectFrom('chats')
+      .select('id')
+      .where('id', '=', chatId)
+      .forUpdate()
+      .skipLocked()
+      .execute();
+  });
+  await step;
+
+  expect(unlockedChats).toHaveLength(1);
 });
