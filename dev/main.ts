@@ -3,6 +3,7 @@ import path from 'node:path';
 import { readConfiguration } from '../server/configuration';
 import { createLogger } from '../server/logger';
 import { startServer } from '../server/startServer';
+import { startTimer } from '../server/timer/timerJobs';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './databases';
 import { createFakeMailer } from './fakes/fakeMailer';
 import { fakePurchaseVerifier } from './fakes/fakePurchaseVerifier';
@@ -28,6 +29,7 @@ async function runDevelopment(): Promise<void> {
     ),
   });
   await seedDatabase({ ...server.context, mailer: null });
+  startTimer(server.context);
 
   const { createServer } = await import('vite');
   const preview = await createServer({

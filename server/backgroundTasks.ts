@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 
-/** Work that a response does not wait for, and that shutdown does. */
+/** Work that an HTTP response does not wait for, and that shutdown does. */
 export interface BackgroundTasks {
   /** Tracks `task` until it settles, and logs its failure. */
   addTask(task: Promise<void>): void;
@@ -17,7 +17,10 @@ export function createBackgroundTasks(logger: Logger): BackgroundTasks {
       runningTasks.add(trackedTask);
     },
     async waitUntilIdle() {
-      await Promise.all(runningTasks);
+      // A task can add further tasks.
+      while (runningTasks.size > 0) {
+        await Promise.all(runningTasks);
+      }
     },
   };
 }

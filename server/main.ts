@@ -3,6 +3,7 @@ import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { startServer } from './startServer';
 import { createPurchaseVerifiers } from './subscription/stores/createPurchaseVerifiers';
+import { startTimer } from './timer/timerJobs';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
@@ -15,11 +16,13 @@ async function runServer(): Promise<void> {
     purchaseVerifiers: createPurchaseVerifiers(process.env, Date.now),
     mailer: configuration.smtp && createSmtpMailer(configuration.smtp),
   });
+  const stopTimer = startTimer(server.context);
   logger.info({ url: server.url }, 'Server listening');
 
   const handleSignal = async (signal: string): Promise<void> => {
     logger.info({ signal }, 'Server stopping');
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+    await stopTimer();
     await server.stop();
   };
   process.once('SIGINT', handleSignal);

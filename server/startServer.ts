@@ -1,25 +1,24 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createBackgroundTasks } from './backgroundTasks';
 import type { Configuration } from './configuration';
 import { createApp } from './createApp';
 import { createDatabase, createPool } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
+import { createHttpServer } from './http/createHttpServer';
 import { createRateLimiter } from './http/rateLimiter';
 import { answerPresenceQueries } from './realtime/presence';
 import { acceptConnections, createSocketServer } from './realtime/socketServer';
 import type { ServerContext, ServerDependencies } from './ServerContext';
-import { startTimer } from './timer/timerJobs';
 
 export interface RunningServer {
   url: string;
   context: ServerContext;
-  /** Finishes the requests and the timer job in progress, then releases every resource. */
+  /** Finishes the requests and socket events in progress, then releases every resource. */
   stop(): Promise<void>;
 }
 
-/** Migrates the database, then serves HTTP and Socket.IO and runs the timer jobs. */
+/** Migrates the database, then serves HTTP and Socket.IO. `startTimer` runs the timer jobs. */
 export async function startServer(
   configuration: Configuration,
   dependencies: ServerDependencies,
@@ -37,7 +36,7 @@ export async function startServer(
     backgroundTasks: createBackgroundTasks(dependencies.logger),
     getPublicUrl: () => configuration.publicUrl ?? url,
   };
-  const httpServer = createServer(createApp(context));
+  const httpServer = createHttpServer(createApp(context));
   context.sockets.attach(httpServer);
   acceptConnections(context);
   answerPresenceQueries(context.sockets);
@@ -45,7 +44,6 @@ export async function startServer(
     httpServer.listen(configuration.port, configuration.host),
     'listening',
   );
-  const stopTimer = startTimer(context);
 
   const { port } = httpServer.address() as AddressInfo;
   const url = `http://${configuration.host}:${port}`;
@@ -53,7 +51,6 @@ export async function startServer(
     url,
     context,
     async stop() {
-      await stopTimer();
       // Closing Socket.IO also closes the HTTP server that it is attached to.
       await context.sockets.close();
       await context.backgroundTasks.waitUntilIdle();

@@ -1,10 +1,13 @@
 import { sql } from 'kysely';
 import { startServerProcess } from '../../dev/benchmarks/serverProcess';
+import {
+  BLOCKED_PIDS_QUERY,
+  waitForBlockedQuery,
+} from '../support/blockedQueries';
 import { buildNewEntry } from '../support/changes';
 import { openSyncedDevice } from '../support/testDevice';
 import { setUpTestServer } from '../support/testServer';
 import { signUpUser } from '../support/testUser';
-import { waitUntil } from '../support/waitUntil';
 
 const server = setUpTestServer();
 let serverProcess;
@@ -35,11 +38,8 @@ async function interruptPush(injectFault) {
       lockHolder,
     );
     const failedSync = phone.runSync().catch(() => undefined);
-    const blockedQuery = sql`SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-    await waitUntil(
-      async () => (await blockedQuery.execute(database)).rows.length > 0,
-    );
-    await injectFault(blockedQuery);
+    await waitForBlockedQuery(database);
+    await injectFault();
     await failedSync;
   });
   return phone;
@@ -59,8 +59,8 @@ test('a push to a server that is killed is applied once by another instance', as
 });
 
 test('a push whose database connection is lost is applied once on retry', async () => {
-  const phone = await interruptPush(blockedQuery =>
-    sql`SELECT pg_terminate_backend(pid) FROM (${blockedQuery}) AS blocked`.execute(
+  const phone = await interruptPush(() =>
+    sql`SELECT pg_terminate_backend(pid) FROM (${BLOCKED_PIDS_QUERY}) AS blocked`.execute(
       server.context.database,
     ),
   );

@@ -12,7 +12,10 @@ import { createTestClock, TEST_START_TIME } from './testClock';
 
 export type TestServer = ReturnType<typeof setUpTestServer>;
 
-/** Runs the real server on a temporary database for a test file. Its clock is reset before each test. */
+/**
+ * Runs the real server on a temporary database for a test file. Its clock is reset before each test.
+ * No timer runs, since it would race a test that moves the clock: a test calls the job that it needs.
+ */
 export function setUpTestServer(
   dependencies: Partial<ServerDependencies> = {},
 ) {
@@ -35,7 +38,13 @@ export function setUpTestServer(
       ...dependencies,
     });
     instances.push(instance);
-    return instance;
+    return {
+      ...instance,
+      stop() {
+        instances.splice(instances.indexOf(instance), 1);
+        return instance.stop();
+      },
+    };
   }
 
   beforeAll(async () => {

@@ -65,7 +65,7 @@ export function createPasswordResetRouter(context: ServerContext): Router {
     const { email } = parseInput(resetRequestSchema, request.body);
     await authorizeEmailCode(context, email, PASSWORD_RESET);
     response.status(202).end();
-    await sendResetCode(context, email);
+    context.backgroundTasks.addTask(sendResetCode(context, email));
   });
 
   router.post('/confirm', async (request, response) => {

@@ -72,6 +72,7 @@ export function handleSocketEvents(
           acknowledge(result);
         }
       });
+      context.backgroundTasks.addTask(lastEvent);
     });
   }
 }

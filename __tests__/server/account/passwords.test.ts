@@ -136,12 +136,16 @@ describe('a password reset', () => {
   });
 
   test('answers without waiting for the mail server', async () => {
-    const sendMail = jest
-      .spyOn(server.mailer, 'sendMail')
-      .mockReturnValue(new Promise(() => {}));
+    let finishDelivery;
+    const sendMail = jest.spyOn(server.mailer, 'sendMail').mockReturnValue(
+      new Promise(resolve => {
+        finishDelivery = resolve;
+      }),
+    );
 
     const response = await postRequest(theo.email);
     await waitUntil(() => sendMail.mock.calls.length > 0);
+    finishDelivery();
 
     expect(response.status).toBe(202);
   });

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   startServerProcess,
   type ServerProcess,
@@ -6,6 +7,7 @@ import { buildNewEntry } from '../../support/changes';
 import { createShowChat } from '../../support/showChat';
 import { setUpTestServer } from '../../support/testServer';
 import { connectSocket } from '../../support/testSocket';
+import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpTestServer();
 let otherProcess: ServerProcess;
@@ -69,4 +71,28 @@ test('signing out closes a socket on another process', async () => {
   await dana.http.post('/auth/logout');
 
   expect(await reason).toBe('io server disconnect');
+});
+
+test('events cross processes again after the listening connections are lost', async () => {
+  const { priya, reader, postMessages } = await connectReader();
+  const { database } = server.context;
+  const listListenerPids = async () => {
+    const { rows } = await sql<{ pid: number }>`
+      SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND state = 'idle' AND query LIKE 'LISTEN%'
+    `.execute(database);
+    return rows.map(row => row.pid);
+  };
+  const lostPids = await listListenerPids();
+  await sql`SELECT pg_terminate_backend(unnest(${lostPids}::integer[]))`.execute(
+    database,
+  );
+  await waitUntil(async () => {
+    const pids = await listListenerPids();
+    return pids.filter(pid => !lostPids.includes(pid)).length === 2;
+  });
+  const message = reader.waitForEvent('message:new');
+
+  await postMessages(priya, 'Hello');
+
+  expect(await message).toMatchObject({ text: 'Hello' });
 });
