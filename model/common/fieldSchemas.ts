@@ -54,10 +54,15 @@ export const isoDateSchema = z.iso
     'Choose a date between 1950 and 2100.',
   );
 
-export const isoDateTimeSchema = z.iso.datetime({
-  offset: true,
-  error: 'Choose a date and time.',
-});
+export const isoDateTimeSchema = z.iso
+  .datetime({
+    offset: true,
+    error: 'Choose a date and time.',
+  })
+  .refine(
+    instant => isoDateSchema.safeParse(instant.slice(0, 10)).success,
+    'Choose a date between 1950 and 2100.',
+  );
 
 export const clockTimeSchema = z
   .string('Choose a time.')

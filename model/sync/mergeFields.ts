@@ -12,19 +12,28 @@ import {
   type EditableRecord,
 } from './recordTypes';
 
-// The server takes these from the session and the mutation, so a value in `fields` is ignored.
-const IDENTITY_FIELDS = new Set([
+/** Fields of the data model that a client may send with no effect, unless the type's schema has them. */
+const IGNORED_FIELDS = new Set([
+  // The server sets these.
   'id',
   'ownerId',
   'userId',
   'fromUserId',
   'payerId',
+  'linkedUserId',
+  'createdAt',
+  'updatedAt',
+  // These belong to one device.
+  'biometricOn',
+  'calendarEventId',
+  'receiptUri',
+  'pdfUri',
 ]);
 
 function assertKnownFields({ type, fields }: Mutation): void {
   const { shape } = EDITABLE_SCHEMAS[type];
   for (const name of Object.keys(fields)) {
-    if (!Object.hasOwn(shape, name) && !IDENTITY_FIELDS.has(name)) {
+    if (!Object.hasOwn(shape, name) && !IGNORED_FIELDS.has(name)) {
       const quotedName = JSON.stringify(name.slice(0, 50));
       throw new MutationError(
         'invalid',

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { randomUUID } from 'node:crypto';
 import {
   fillResponseSchema,
   newFillRequestSchema,
@@ -26,17 +27,33 @@ const UPDATES_PER_USER: RateLimit = {
 
 const pathSchema = newFillRequestSchema.pick({ id: true });
 
-/** These routes only write. Each party reads their view as a synced `fillRequest` record. */
+/** Each party's view of a request is a synced `fillRequest` record. */
 export function createFillRequestRouter(context: ServerContext): Router {
   const router = Router();
-  router.use(requireSession(context), async (_request, response, next) => {
+  router.use(requireSession(context));
+
+  router.get('/', async (_request, response) => {
+    const views = await context.database
+      .selectFrom('syncRecords')
+      .select('data')
+      .where('userId', '=', getSession(response).userId)
+      .where('type', '=', 'fillRequest')
+      .where('data', 'is not', null)
+      .execute();
+    response.json({ requests: views.map(view => view.data) });
+  });
+
+  router.use(async (_request, response, next) => {
     await requireActiveSubscription(context, getSession(response).userId);
     next();
   });
 
   router.post('/', async (request, response) => {
     const { userId } = getSession(response);
-    const fields = parseInput(newFillRequestSchema, request.body);
+    const fields = parseInput(newFillRequestSchema, {
+      id: randomUUID(),
+      ...request.body,
+    });
     await context.rateLimiter.countUse(REQUESTS_PER_SENDER, userId);
     const sentRequest = await runTransaction(context, userId, transaction =>
       createFillRequest(transaction, userId, fields),

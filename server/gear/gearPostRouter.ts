@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import {
   createGearPostSchema,
@@ -33,6 +34,7 @@ const REPLIES_PER_USER: RateLimit = {
 
 // Other users' apps put a post's id in a URL path, where an id such as `..` would change the route.
 const idFieldSchema = z.object({ id: z.uuid() });
+const newIdFieldSchema = z.object({ id: z.uuid().default(() => randomUUID()) });
 
 export function createGearPostRouter(context: ServerContext): Router {
   const router = Router();
@@ -47,23 +49,24 @@ export function createGearPostRouter(context: ServerContext): Router {
 
   router.post('/', async (request, response) => {
     const { userId } = getSession(response);
-    const { id } = parseInput(idFieldSchema, request.body);
-    const fields = parseInput(
-      createGearPostSchema(context.getNow()),
-      request.body,
-    );
+    const { id } = parseInput(newIdFieldSchema, request.body);
+    const { lat, lng, position = { lat, lng } } = request.body;
+    const fields = parseInput(createGearPostSchema(context.getNow()), {
+      ...request.body,
+      position,
+    });
     await requireActiveSubscription(context, userId);
     await context.rateLimiter.countUse(POSTS_PER_USER, userId);
     const notifiedCount = await runTransaction(context, userId, transaction =>
       createGearPost(transaction, userId, id, fields),
     );
-    response.json({ notifiedCount });
+    response.json({ id, notifiedCount });
   });
 
   router.post('/:id/replies', async (request, response) => {
     const { userId } = getSession(response);
     const postId = parseInput(idFieldSchema, request.params).id;
-    const { id } = parseInput(idFieldSchema, request.body);
+    const { id } = parseInput(newIdFieldSchema, request.body);
     const { text } = parseInput(gearReplySchema, request.body);
     await requireActiveSubscription(context, userId);
     await context.rateLimiter.countUse(REPLIES_PER_USER, userId);

@@ -33,7 +33,8 @@ const OWN_STATUS_TRANSITIONS: Record<LineupStatus | 'none', LineupStatus[]> = {
   removed: ['removed', 'requested'],
 };
 
-const REQUEST_FIELDS = ['showId', 'userId', 'name', 'instrument', 'status'];
+const ANSWER_FIELDS = ['showId', 'userId', 'status'];
+const REQUEST_FIELDS = [...ANSWER_FIELDS, 'name', 'instrument'];
 
 function authorizeMusician({
   userId,
@@ -51,7 +52,7 @@ function authorizeMusician({
     next.paymentRole === 'paidByLeader' &&
     next.contactId === null;
   const editableFields =
-    next.status === 'requested' ? REQUEST_FIELDS : ['status'];
+    next.status === 'requested' ? REQUEST_FIELDS : ANSWER_FIELDS;
   assertAllowed(
     previous
       ? fieldNames.every(name => editableFields.includes(name))

@@ -15,15 +15,12 @@ import {
 import { assertAllowed, type RecordHandler } from './RecordHandler';
 import { RECORD_HANDLERS } from './recordHandlers';
 import type { RecordTransaction } from './RecordTransaction';
+import { isDerivedId } from './resolveRecordId';
 
 const NOT_EDITOR_MESSAGE = 'Only its owner can change this.';
 
 function getHandler({ type }: Mutation): RecordHandler<EditableRecord> {
   return RECORD_HANDLERS[type] as RecordHandler<EditableRecord>;
-}
-
-function isDerivedId(recordId: string): boolean {
-  return recordId.includes(':');
 }
 
 /** Returns the shows to lock for `mutation`, whose fields are not validated yet. */

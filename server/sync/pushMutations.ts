@@ -18,6 +18,7 @@ import {
   type MutationResults,
 } from './processedMutations';
 import type { RecordTransaction } from './RecordTransaction';
+import { resolveRecordId } from './resolveRecordId';
 import { runTransaction } from './runTransaction';
 
 /** Loads what `mutations` touch with one query per table, so applying them needs few more. */
@@ -154,7 +155,8 @@ export async function pushMutations(
   for (const input of inputs) {
     const parsed = mutationSchema.safeParse(input);
     if (parsed.success) {
-      mutations.push(parsed.data);
+      const recordId = resolveRecordId(parsed.data, userId);
+      mutations.push({ ...parsed.data, recordId });
     } else {
       const id = (input as { id?: unknown } | null)?.id;
       const [{ path, message }] = parsed.error.issues;

@@ -18,7 +18,9 @@ const PUSHES_PER_USER: RateLimit = {
   windowSeconds: 60,
 };
 
-const querySchema = z.object({ since: cursorSchema.optional() });
+const querySchema = z.object({
+  since: z.preprocess(value => value || undefined, cursorSchema.optional()),
+});
 
 const pushSchema = z.object({
   mutations: z

@@ -261,3 +261,12 @@ describe('when a player deletes their account', () => {
     expect((await createHttpClient(server).get(url)).status).toBe(404);
   });
 });
+
+test('the web form refuses an email that is not text', async () => {
+  const { status } = await createHttpClient(server).post('/account/delete', {
+    ...CONFIRMATION,
+    email: { toString: 1 },
+  });
+
+  expect(status).toBe(400);
+});

@@ -140,3 +140,24 @@ describe.each(['', '/:id/responses', '/:id/cancel'])(
     });
   },
 );
+
+test('a request with no id gets one from the server', async () => {
+  const { signUpBassist, sendRequest } = await createFillFixture(server);
+  const dana = await signUpBassist('Dana');
+
+  const { data } = await sendRequest({ id: undefined });
+
+  expect(await dana.pullRecords('fillRequest')).toMatchObject([
+    { id: data.id },
+  ]);
+});
+
+test('the list route returns only the user’s own view', async () => {
+  const { signUpBassist, sendRequest } = await createFillFixture(server);
+  const dana = await signUpBassist('Dana');
+  await sendRequest();
+
+  const { data } = await dana.http.get('/fill-requests');
+
+  expect(data.requests).toMatchObject([{ role: 'recipient', showId: null }]);
+});

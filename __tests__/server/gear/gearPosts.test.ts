@@ -235,3 +235,18 @@ test('the timer deletes a post three days after its deadline', async () => {
 
   expect(await fetchGearPosts(dana)).toMatchObject([{ item: 'Snare' }]);
 });
+
+test('a post may have lat and lng as its own fields, and no id', async () => {
+  const author = await signUpUser(server, 'Jules');
+
+  const { data } = await author.http.post('/gear-posts', {
+    item: 'Bass amp',
+    neededBy: '2027-01-08T19:00:00-06:00',
+    lat: 36.16,
+    lng: -86.78,
+  });
+
+  expect(await fetchGearPosts(author)).toMatchObject([
+    { id: data.id, areaName: 'Nashville, TN' },
+  ]);
+});

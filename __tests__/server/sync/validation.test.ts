@@ -1,3 +1,5 @@
+import { buildUpsert } from '../../../model/sync/change';
+import { createBookedShow } from '../../support/bookedShow';
 import { buildNewEntry, buildNewShow } from '../../support/changes';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';
@@ -96,4 +98,20 @@ test('a malformed cursor is refused', async () => {
   const theo = await signUpUser(server, 'Theo');
 
   expect((await theo.http.get('/sync?since=yesterday')).status).toBe(400);
+});
+
+test('a payment in the year 9999 is rejected', async () => {
+  const { priya, showId, danaPayoutId } = await createBookedShow(server);
+
+  const rejections = await priya.pushChanges(
+    buildUpsert('payout', danaPayoutId, {
+      showId,
+      status: 'paid',
+      paidAt: '9999-12-31T12:00:00Z',
+    }),
+  );
+
+  expect(rejections).toMatchObject([
+    { message: 'paidAt: Choose a date between 1950 and 2100.' },
+  ]);
 });

@@ -1,4 +1,5 @@
 import { Router, type Request } from 'express';
+import { z } from 'zod';
 import { accountDeletionSchema } from '../../../model/account/accountDeletion';
 import { emailSchema } from '../../../model/common/fieldSchemas';
 import { authenticateCredentials } from '../../auth/passwordChecks';
@@ -46,7 +47,7 @@ export function createDeletionPageRouter(context: ServerContext): Router {
       if (!(error instanceof HttpError)) {
         throw error;
       }
-      const email = String(request.body?.email ?? '');
+      const email = z.string().catch('').parse(request.body?.email);
       response
         .status(error.status)
         .send(renderDeletionForm(email, error.message));
