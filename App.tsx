@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { ErrorBoundary } from './components/feedback/ErrorBoundary';
-import { AppProvider, useAppearance } from './contexts/AppContext';
+import { AppProvider, useAppearance, useServices } from './contexts/AppContext';
 import { scheduleFormatter } from './formatters/calendar';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/account/CrashScreen';
@@ -13,6 +13,12 @@ import { THEMES } from './theme/themes';
 
 function ThemedApp(): ReactElement {
   const { colorScheme } = useAppearance();
+  const { setNativeColorScheme } = useServices();
+
+  useEffect(() => {
+    setNativeColorScheme(colorScheme);
+  }, [colorScheme, setNativeColorScheme]);
+
   return (
     <ThemeProvider theme={THEMES[colorScheme]}>
       <StatusBar

@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createPhoneServices } from './platform/createPhoneServices';
+import { registerNotificationHandlers } from './platform/phoneLocalNotifications';
 
 let services;
 
@@ -14,4 +15,5 @@ function PhoneApp({ serverUrl, hasMapsKey = false }) {
   return <App services={services} />;
 }
 
+registerNotificationHandlers();
 AppRegistry.registerComponent(appName, () => PhoneApp);

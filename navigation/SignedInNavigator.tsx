@@ -24,16 +24,17 @@ import { PAYOUT_SCREENS } from './groups/payoutScreens';
 import { SHOW_SCREENS } from './groups/showScreens';
 import { SONG_SCREENS } from './groups/songScreens';
 import { TAX_SCREENS } from './groups/taxScreens';
-import { Stack, STACK_OPTIONS } from './Stack';
+import { Stack, useStackOptions } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactElement {
+  const stackOptions = useStackOptions();
   const user = useRecord('user', useAccount().userId);
   const hasDownloaded = useRecordState(state => state.hasDownloaded);
 
   if (!hasDownloaded || !user?.name) {
     return (
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={stackOptions}>
         {hasDownloaded ? (
           <>
             <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
@@ -46,7 +47,7 @@ export function SignedInNavigator(): ReactElement {
     );
   }
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {ACCOUNT_SCREENS}
       {CALENDAR_SCREENS}

@@ -39,6 +39,8 @@ function buildTabOptions(
     tabBarLabel: ({ focused }) => (
       <TabLabel
         allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         $color={focused ? 'accent' : 'textSecondary'}
       >
         {label}

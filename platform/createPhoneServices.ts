@@ -1,9 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { Services } from '../services/Services';
 import { createForegroundFlag, createOnlineFlag } from './deviceFlags';
 import { phoneAddressBook } from './phoneAddressBook';
+import { phoneBackButton } from './phoneBackButton';
 import { phoneBilling } from './phoneBilling';
 import { phoneBiometrics } from './phoneBiometrics';
 import { phoneCalendars } from './phoneCalendars';
@@ -54,6 +56,7 @@ export function createPhoneServices(
     push: createPhonePush({ serverUrl, isOnline, isForeground }),
     biometrics: phoneBiometrics,
     billing: phoneBilling,
+    backButton: phoneBackButton,
     views: {
       DateTimePicker: PhoneDateTimePicker,
       Camera: PhoneCamera,
@@ -61,5 +64,6 @@ export function createPhoneServices(
       SkeletonList: PhoneSkeletonList,
     },
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),
+    setNativeColorScheme: Appearance.setColorScheme,
   };
 }

@@ -73,9 +73,11 @@ async function emitLaunchTap(): Promise<void> {
   }
 }
 
-// Events can arrive before any component mounts, so both handlers are set at module level.
-notifee.onBackgroundEvent(handleEvent);
-notifee.onForegroundEvent(handleEvent);
+/** Call this from the entry file: for an event in the background, Android mounts no component. */
+export function registerNotificationHandlers(): void {
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(handleEvent);
+}
 
 export const phoneLocalNotifications: LocalNotifications = {
   async getPermission() {

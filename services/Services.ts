@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { ScheduleFormatter } from '../model/calendar/ScheduleFormatter';
 import type { AddressBook } from './device/AddressBook';
+import type { BackButton } from './device/BackButton';
 import type { Billing } from './device/Billing';
 import type { Biometrics } from './device/Biometrics';
 import type { Calendars } from './device/Calendars';
@@ -52,8 +53,11 @@ export interface Services extends SyncServices {
   push: Push;
   biometrics: Biometrics;
   billing: Billing;
+  backButton: BackButton;
   views: NativeViews;
   hideLaunchScreen(): void;
+  /** Sets the colors of what the system draws for the app: alerts, menus and share sheets. */
+  setNativeColorScheme(colorScheme: 'dark' | 'light'): void;
 }
 
 /** An entry point's services, and what `App` adds to them for the stores. */

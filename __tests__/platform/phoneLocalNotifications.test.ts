@@ -6,14 +6,16 @@ import notifee, {
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
-import { phoneLocalNotifications } from '../../platform/phoneLocalNotifications';
+import {
+  phoneLocalNotifications,
+  registerNotificationHandlers,
+} from '../../platform/phoneLocalNotifications';
 
 jest.mock('react-native-notify-kit', () =>
   require('react-native-notify-kit/jest-mock'),
 );
 
 const library = notifee as unknown as Record<string, jest.Mock>;
-const [[handleBackgroundEvent]] = library.onBackgroundEvent.mock.calls;
 
 const payload = { kind: 'showReminder', refId: 'show-1' } as const;
 const reminder = {
@@ -107,6 +109,9 @@ test('a banner has its own channel and carries what a tap opens', async () => {
 });
 
 test('a background tap reaches a later subscriber', async () => {
+  registerNotificationHandlers();
+  const [[handleBackgroundEvent]] = library.onBackgroundEvent.mock.calls;
+
   await handleBackgroundEvent({
     type: EventType.PRESS,
     detail: { notification: { data: payload } },

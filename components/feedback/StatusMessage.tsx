@@ -5,6 +5,7 @@ import type { ColorName } from '../../theme/themes';
 import { Icon, type IconName } from '../Icon';
 import { Fill } from '../layout/containers';
 import { Caption, RowTitle } from '../text';
+import { useAnnouncement } from './useAnnouncement';
 
 type Tone = 'info' | 'success' | 'warning' | 'error';
 
@@ -32,8 +33,11 @@ interface Props {
 /** A bordered box with a result, a warning or an error. */
 export function StatusMessage({ tone, title, detail }: Props): ReactElement {
   const { color, icon } = TONES[tone];
+  useAnnouncement(
+    tone === 'info' ? null : [title, detail].filter(Boolean).join('. '),
+  );
   return (
-    <Box accessible role="alert" aria-live="polite" $color={color}>
+    <Box accessible role="alert" $color={color}>
       <Icon name={icon} color={color} />
       <Fill>
         <RowTitle>{title}</RowTitle>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled, { css } from 'styled-components/native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { AlertCaption } from '../feedback/AlertCaption';
 import { Caption, Label } from '../text';
 
 /** The square box of every input. */
@@ -33,11 +34,7 @@ export function FieldFrame({
     <Frame>
       <Label>{label}</Label>
       {children}
-      {error ? (
-        <Caption role="alert" $color="danger">
-          {error}
-        </Caption>
-      ) : null}
+      {error ? <AlertCaption $color="danger">{error}</AlertCaption> : null}
       {hint && !error ? <Caption>{hint}</Caption> : null}
     </Frame>
   );

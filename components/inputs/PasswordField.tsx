@@ -17,6 +17,8 @@ export function PasswordField({
           <TextBox
             {...props}
             secureTextEntry={!isVisible}
+            // While the password is visible, the default iOS keyboard would type ’ for an apostrophe.
+            keyboardType="ascii-capable"
             autoCapitalize="none"
             autoCorrect={false}
           />

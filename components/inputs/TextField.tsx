@@ -13,12 +13,22 @@ export function TextField({ hint, ...props }: TextFieldProps): ReactElement {
   );
 }
 
-export const MultilineTextField = styled(TextField).attrs({
-  multiline: true,
-  textAlignVertical: 'top' as const,
-})`
+const TallTextField = styled(TextField)`
   min-height: 96px;
 `;
+
+/** It grows with its text. Pass `scrollEnabled` with a `max-height`. */
+export function MultilineTextField(props: TextFieldProps): ReactElement {
+  // iOS moves a multiline field above the keyboard only if the field does not scroll.
+  return (
+    <TallTextField
+      multiline
+      scrollEnabled={false}
+      textAlignVertical="top"
+      {...props}
+    />
+  );
+}
 
 interface OptionalTextFieldProps extends Omit<
   TextFieldProps,

@@ -47,7 +47,7 @@ export function BottomSheet({ title, onClose, children }: Props): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <Overlay behavior="padding">
+      <Overlay behavior="padding" keyboardVerticalOffset={-insets.bottom}>
         <Backdrop
           role="button"
           aria-label={`Close ${title}`}

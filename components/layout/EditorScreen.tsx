@@ -3,8 +3,8 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useSubscribePrompt } from '../../contexts/subscription/SubscriptionGuard';
 import { useSubscription } from '../../contexts/subscription/useSubscription';
 import { IconButton } from '../buttons/IconButton';
+import { AlertCaption } from '../feedback/AlertCaption';
 import { RequireSubscription } from '../subscription/RequireSubscription';
-import { Caption } from '../text';
 import { PaddedStack } from './containers';
 import { HeaderPanel } from './HeaderPanel';
 import { Screen } from './Screen';
@@ -66,9 +66,9 @@ export function EditorScreen({
         <PaddedStack>{children}</PaddedStack>
       </ScrollContent>
       {hasErrors && (
-        <Caption role="alert" $color="danger" $align="center">
+        <AlertCaption $color="danger" $align="center">
           Check the fields marked in red.
-        </Caption>
+        </AlertCaption>
       )}
       <RequireSubscription>{footer}</RequireSubscription>
     </Screen>

@@ -20,13 +20,12 @@ function useIsTabScreen(): boolean {
 /** The root of every screen. It keeps its content above the keyboard and the home bar. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
-  const isTabScreen = useIsTabScreen();
+  const bottomInset = useIsTabScreen() ? 0 : insets.bottom;
   // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
+  // The keyboard covers the home bar, so the offset cancels that inset.
   return (
-    <KeyboardArea behavior="padding">
-      <Content $bottomInset={isTabScreen ? 0 : insets.bottom}>
-        {children}
-      </Content>
+    <KeyboardArea behavior="padding" keyboardVerticalOffset={-bottomInset}>
+      <Content $bottomInset={bottomInset}>{children}</Content>
     </KeyboardArea>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import {
@@ -6,6 +7,7 @@ import {
 } from '../../contexts/learn/WalkthroughContext';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/metrics';
 import { LinkButton } from '../buttons/LinkButton';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Fill, Row } from '../layout/containers';
 import { Body, Label, RowTitle } from '../text';
 
@@ -29,6 +31,9 @@ export function WalkthroughBanner({
 }): ReactElement {
   const { steps, conclusion } = run.walkthrough;
   const step = steps.at(run.stepIndex);
+  const text = step?.instruction ?? conclusion;
+  // Every mounted screen has a banner.
+  useAnnouncement(useIsFocused() ? text : null);
   // The context is reset, because the banner's own controls must always respond.
   return (
     <WalkthroughContext value={null}>
@@ -44,9 +49,7 @@ export function WalkthroughBanner({
           <LinkButton label="Restart" onPress={run.restart} />
           <LinkButton label={step ? 'Leave' : 'Finish'} onPress={run.exit} />
         </SpacedRow>
-        <Body aria-live="polite" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {step?.instruction ?? conclusion}
-        </Body>
+        <Body maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{text}</Body>
         {step?.text ? (
           <SpacedRow>
             <Fill>

@@ -40,8 +40,10 @@ const Content = styled.View`
   column-gap: ${SPACING.small}px;
 `;
 
+// Yoga ignores the basis of a row's only flexible child if that child can also shrink.
 const TextColumn = styled.View<{ $fontScale: number }>`
-  flex: 1 1 ${({ $fontScale }) => MIN_TEXT_WIDTH * $fontScale}px;
+  flex: 1 0 ${({ $fontScale }) => MIN_TEXT_WIDTH * $fontScale}px;
+  max-width: 100%;
 `;
 
 export interface ListRowProps {

@@ -70,6 +70,8 @@ export function VirtualList<Item extends { id: string }>({
           </>
         }
         keyboardShouldPersistTaps="handled"
+        // On Android, clipping a row closes a sheet that the row has open.
+        removeClippedSubviews={false}
         windowSize={5}
       />
       <Divider />

@@ -5,6 +5,7 @@ import {
   type FakeSyncServices,
 } from './createFakeSyncServices';
 import { createFakeAddressBook, type FakeAddressBook } from './fakeAddressBook';
+import { createFakeBackButton, type FakeBackButton } from './fakeBackButton';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
 import { createFakeCalendars, type FakeCalendars } from './fakeCalendars';
@@ -47,6 +48,7 @@ export type FakeServices = Services &
     incomingLinks: FakeIncomingLinks;
     addressBook: FakeAddressBook;
     sharing: FakeSharing;
+    backButton: FakeBackButton;
   };
 
 /** Returns one fake phone that talks to the real server at `options.serverUrl`. */
@@ -70,6 +72,7 @@ export function createFakeServices(options: DeviceOptions): FakeServices {
     biometrics: createFakeBiometrics(options.openStorage('fake-biometrics')),
     passwordHasher: fakePasswordHasher,
     billing: createFakeBilling(options),
+    backButton: createFakeBackButton(),
     views: {
       DateTimePicker: FakeDateTimePicker,
       Camera: FakeCamera,
@@ -77,5 +80,6 @@ export function createFakeServices(options: DeviceOptions): FakeServices {
       SkeletonList: FakeSkeletonList,
     },
     hideLaunchScreen: () => undefined,
+    setNativeColorScheme: () => undefined,
   };
 }

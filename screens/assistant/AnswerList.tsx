@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { LinkButton } from '../../components/buttons/LinkButton';
 import { LabeledValue } from '../../components/feedback/LabeledValue';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { PaddedStack } from '../../components/layout/containers';
 import { ListRow } from '../../components/lists/ListRow';
 import { VirtualList } from '../../components/lists/VirtualList';
@@ -56,6 +57,7 @@ interface Props {
 export function AnswerList({ answer, onClear }: Props): ReactElement {
   const { title, figure, notes, links, omittedLinkCount, unsentCount } = answer;
   const tables = useTables('moneyEntry', 'show');
+  useAnnouncement(`${title}: ${figure}`);
 
   const renderLink = (link: AnswerLink): ReactElement => {
     if (link.type === 'screen') {
@@ -84,7 +86,7 @@ export function AnswerList({ answer, onClear }: Props): ReactElement {
       getSectionTitle={getSectionTitle}
       header={
         <Header>
-          <AnswerBox aria-live="polite">
+          <AnswerBox>
             <LabeledValue label={title} value={figure} size="large" />
             {notes.map(note => (
               <Caption key={note}>{note}</Caption>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { AlertCaption } from '../../components/feedback/AlertCaption';
 import { buildOptions, OptionGrid } from '../../components/inputs/OptionGrid';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Stack } from '../../components/layout/containers';
-import { Caption } from '../../components/text';
 import { useMarkedDay } from '../../contexts/calendar/useMarkedDay';
 import { DAY_STATE_LABELS } from '../../formatters/calendar';
 import { formatShortDate } from '../../formatters/dates';
@@ -40,13 +40,12 @@ export function AvailabilityBar({ date, sharedState }: Props): ReactElement {
   return (
     <ActionBar>
       <Stack>
-        <Caption
-          aria-live="polite"
+        <AlertCaption
           $align="center"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {describeVisibility(date, markedState, sharedState)}
-        </Caption>
+        </AlertCaption>
         <OptionGrid
           options={STATE_OPTIONS}
           value={markedState}

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { OutlinedIconButton } from '../../components/buttons/IconButton';
+import { AlertCaption } from '../../components/feedback/AlertCaption';
 import { TextBox } from '../../components/inputs/TextBox';
 import { Fill, Row, Stack } from '../../components/layout/containers';
-import { Caption } from '../../components/text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useDiscardGuard } from '../../contexts/editing/useDiscardGuard';
 import { useAsyncAction } from '../../contexts/useAsyncAction';
@@ -68,9 +68,7 @@ export function MessageComposer({ chatId }: { chatId: string }): ReactElement {
         />
       </InputRow>
       {error !== undefined && (
-        <Caption role="alert" $color="danger">
-          {error}
-        </Caption>
+        <AlertCaption $color="danger">{error}</AlertCaption>
       )}
     </Bar>
   );

@@ -85,6 +85,8 @@ export function MessageList({
       onEndReached={isComplete ? loadEarlierMessages : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
+      // On Android, clipping a row closes a sheet that the row has open.
+      removeClippedSubviews={false}
       windowSize={5}
     />
   );

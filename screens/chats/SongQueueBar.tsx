@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import { ButtonOutline } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { LinkButton } from '../../components/buttons/LinkButton';
+import { AlertCaption } from '../../components/feedback/AlertCaption';
 import { Icon } from '../../components/Icon';
 import { Fill, Row } from '../../components/layout/containers';
 import { Body, Caption, RowTitle } from '../../components/text';
@@ -117,9 +118,7 @@ export function SongQueueBar({ show }: { show: Show }): ReactElement {
         </Fill>
       </Row>
       {errorMessage !== null && (
-        <Caption role="alert" $color="danger">
-          {errorMessage}
-        </Caption>
+        <AlertCaption $color="danger">{errorMessage}</AlertCaption>
       )}
     </>
   );

@@ -3,8 +3,9 @@ import {
   NavigationIndependentTree,
   useTheme as useNavigationTheme,
 } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccountContext } from '../../contexts/AccountContext';
+import { useServices } from '../../contexts/AppContext';
 import { usePracticeAccount } from '../../contexts/learn/usePracticeAccount';
 import { useWalkthroughRun } from '../../contexts/learn/useWalkthroughRun';
 import { WalkthroughContext } from '../../contexts/learn/WalkthroughContext';
@@ -22,12 +23,22 @@ export function WalkthroughScreen({
   route,
   children,
 }: Props): ReactElement | null {
+  const { backButton } = useServices();
   const practiceAccount = usePracticeAccount();
   const navigationTheme = useNavigationTheme();
   const run = useWalkthroughRun(WALKTHROUGHS[route.params.walkthroughIndex], {
     restart: () => navigation.replace('Walkthrough', route.params),
     exit: () => navigation.goBack(),
   });
+
+  // Back leaves the walkthrough. To take precedence, this subscribes after the inner container mounts.
+  useEffect(
+    () =>
+      practiceAccount
+        ? backButton.interceptPresses(navigation.goBack)
+        : undefined,
+    [backButton, navigation, practiceAccount],
+  );
 
   return (
     practiceAccount && (

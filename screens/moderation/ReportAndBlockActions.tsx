@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
+import { AlertCaption } from '../../components/feedback/AlertCaption';
 import { Columns } from '../../components/layout/Columns';
 import { Stack } from '../../components/layout/containers';
-import { Caption } from '../../components/text';
 import { useAccount, useRecord } from '../../contexts/AccountContext';
 import { useSaveIfConfirmed } from '../../contexts/lineup/useSaveIfConfirmed';
 import type { ReportTarget } from '../../model/moderation/report';
@@ -68,7 +68,7 @@ export function ReportAndBlockActions({
         />
       </Columns>
       {reportState === 'sent' && (
-        <Caption role="alert">Report sent. Thanks for telling us.</Caption>
+        <AlertCaption>Report sent. Thanks for telling us.</AlertCaption>
       )}
       {reportState === 'editing' && (
         <ReportSheet

@@ -55,6 +55,7 @@ export function SmartAddScreen({
       }
     >
       <SentenceField
+        scrollEnabled
         label="Type or paste"
         placeholder="Fri 8pm at Blue Room w/ Dana"
         value={text}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { OutlinedIconButton } from '../../components/buttons/IconButton';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { Fill, Row } from '../../components/layout/containers';
 import { Figure } from '../../components/text';
 
@@ -13,6 +14,8 @@ interface Props {
 export function YearPicker({ years, value, onChange }: Props): ReactElement {
   const earlierYears = years.filter(year => year < value);
   const laterYears = years.filter(year => year > value);
+  const label = `Tax year ${value}`;
+  useAnnouncement(label);
   return (
     <Row>
       <OutlinedIconButton
@@ -22,11 +25,7 @@ export function YearPicker({ years, value, onChange }: Props): ReactElement {
         onPress={() => onChange(earlierYears[earlierYears.length - 1])}
       />
       <Fill>
-        <Figure
-          $align="center"
-          aria-label={`Tax year ${value}`}
-          aria-live="polite"
-        >
+        <Figure $align="center" aria-label={label}>
           {value}
         </Figure>
       </Fill>

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { WALKTHROUGHS } from '../../../model/learn/walkthroughs';
 import { renderSignedInApp, type RenderedApp } from '../../support/renderApp';
 import { setUpTestServer } from '../../support/testServer';
@@ -62,6 +62,17 @@ test('a walkthrough that was left early is not marked done', async () => {
   await app.pressControl('Add Show');
 
   await app.pressControl('Leave');
+
+  expect(
+    await app.findByLabelText('Add a show, Venue, time and fee'),
+  ).toBeVisible();
+});
+
+test('the Android back button leaves a walkthrough', async () => {
+  const { app } = await startWalkthrough('Add a show');
+  await app.pressControl('Add Show');
+
+  act(() => app.services.backButton.pressButton());
 
   expect(
     await app.findByLabelText('Add a show, Venue, time and fee'),

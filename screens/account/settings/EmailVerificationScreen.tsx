@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { LabeledValue } from '../../../components/feedback/LabeledValue';
 import { StatusMessage } from '../../../components/feedback/StatusMessage';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { Body } from '../../../components/text';
 import { useEmailVerification } from '../../../contexts/account/useEmailVerification';
@@ -23,6 +24,11 @@ export function EmailVerificationScreen({
   const [sentCount, setSentCount] = useState(0);
   const pendingStep = sentCount === 0 ? 'request' : 'confirm';
   const step = account?.isEmailVerified ? 'verified' : pendingStep;
+  const sentText =
+    sentCount > 1
+      ? 'We sent a new code. The earlier one no longer works.'
+      : 'We emailed you a code.';
+  useAnnouncement(step === 'confirm' ? sentText : null);
 
   const requestCode = async (): Promise<void> => {
     if (await runAction(verification.requestCode)) {
@@ -72,11 +78,7 @@ export function EmailVerificationScreen({
       )}
       {step === 'confirm' && (
         <>
-          <Body aria-live="polite">
-            {sentCount > 1
-              ? 'We sent a new code. The earlier one no longer works.'
-              : 'We emailed you a code.'}
-          </Body>
+          <Body>{sentText}</Body>
           <EmailCodeField {...draft.bindField('code')} />
         </>
       )}

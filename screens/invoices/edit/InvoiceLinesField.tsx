@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { LinkButton } from '../../../components/buttons/LinkButton';
+import { AlertCaption } from '../../../components/feedback/AlertCaption';
 import { AmountField } from '../../../components/inputs/NumberField';
 import { TextField } from '../../../components/inputs/TextField';
 import { Columns } from '../../../components/layout/Columns';
-import { Caption } from '../../../components/text';
 import type { FieldBinding } from '../../../contexts/editing/useDraft';
 import {
   invoiceLineSchema,
@@ -71,11 +71,7 @@ export function InvoiceLinesField({
           )}
         </View>
       ))}
-      {isListError && (
-        <Caption role="alert" $color="danger">
-          {error}
-        </Caption>
-      )}
+      {isListError && <AlertCaption $color="danger">{error}</AlertCaption>}
       {lines.length < MAX_LINE_COUNT && (
         <Button
           label="Add a line"

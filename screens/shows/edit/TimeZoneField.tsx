@@ -49,7 +49,7 @@ export function TimeZoneField({
           onClose={() => setIsOpen(false)}
         >
           <ZonePicker
-            aria-label="Time zone"
+            accessibilityLabel="Time zone"
             selectedValue={value}
             onValueChange={timeZone => onChange(timeZone)}
             itemStyle={{ color: colors.textPrimary }}
