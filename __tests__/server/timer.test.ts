@@ -1,11 +1,11 @@
 import { startTimer } from '../../server/timer/timerJobs';
-import { bookBand, MORNING_AFTER_SHOW } from '../support/bookedBand';
+import { createPayoutShow, MORNING_AFTER_SHOW } from '../support/payouts';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
 test('the timers of two instances book a due show’s fee once', async () => {
-  const { priya } = await bookBand(server);
+  const { priya } = await createPayoutShow(server);
   const instances = [server, await server.startInstance()];
   server.clock.setTime(MORNING_AFTER_SHOW);
 
