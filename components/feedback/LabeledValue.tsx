@@ -27,7 +27,7 @@ export interface LabeledValueProps {
   align?: 'left' | 'center';
 }
 
-/** A dim label over a bright value. */
+/** A value with its caption above it. */
 export function LabeledValue({
   label,
   value,

@@ -1,7 +1,7 @@
 import { addDaysToIsoDate } from '../../model/common/isoDate';
 import type { NotificationKind } from '../../model/notifications/notification';
 import { buildDelete } from '../../model/sync/change';
-import { listBandShows } from './seedBandShows';
+import { listBandShows } from './bandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
 

@@ -1,7 +1,7 @@
 import { getBandMemberId } from '../../model/bands/bandMember';
 import { getLineupMemberId } from '../../model/lineup/lineupMember';
 import { buildUpsert } from '../../model/sync/change';
-import { findNextShow } from './seedBandShows';
+import { findNextShow } from './bandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
 

@@ -4,8 +4,8 @@ import { getReadMarkerId } from '../../model/chats/readMarker';
 import { MINUTE_MS } from '../../model/common/isoDate';
 import { buildUpsert } from '../../model/sync/change';
 import { sendMessage } from '../../server/chats/sendMessage';
+import { findNextShow } from './bandShows';
 import { TRIO_BAND_ID } from './seedBands';
-import { findNextShow } from './seedBandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
 

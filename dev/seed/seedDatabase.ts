@@ -9,6 +9,7 @@ import { seedBands } from './seedBands';
 import { seedBandShows } from './seedBandShows';
 import { seedChats } from './seedChats';
 import type { SeedContext } from './SeedContext';
+import { seedDirectory } from './seedDirectory';
 import { seedEverydayMoney } from './seedEverydayMoney';
 import { seedFillRequests } from './seedFillRequests';
 import { seedGearPosts } from './seedGearPosts';
@@ -21,6 +22,7 @@ import { seedTax } from './seedTax';
 import { TEST_LOGINS, TEST_PASSWORD, type SeedRole } from './testLogins';
 
 const SEED_STEPS = [
+  seedDirectory,
   seedBandShows,
   seedSoloShows,
   seedEverydayMoney,

@@ -4,8 +4,8 @@ import type { NewFillRequest } from '../../model/fill/fillRequest';
 import { buildUpsert } from '../../model/sync/change';
 import { createFillRequest } from '../../server/fill/createFillRequest';
 import { runTransaction } from '../../server/sync/runTransaction';
+import { findNextShow } from './bandShows';
 import { listRecurringDates } from './recurrence';
-import { findNextShow } from './seedBandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
 

@@ -2,7 +2,7 @@ import { addDaysToIsoDate, type IsoDate } from '../../model/common/isoDate';
 import type { InvoiceFields } from '../../model/invoices/invoice';
 import { getInvoiceSettingsId } from '../../model/invoices/invoiceSettings';
 import { buildUpsert, type Change } from '../../model/sync/change';
-import { listBandShows, type BandShow } from './seedBandShows';
+import { listBandShows, type BandShow } from './bandShows';
 import type { SeedContext } from './SeedContext';
 
 const CLUB_FIELDS: Partial<InvoiceFields> = {

@@ -2,7 +2,7 @@ import { addDaysToIsoDate } from '../../model/common/isoDate';
 import { listQuickItems } from '../../model/shows/itineraryChanges';
 import { buildSetlistAdditions } from '../../model/songs/setlistChanges';
 import { buildUpsert, type Change } from '../../model/sync/change';
-import { listBandShows, type BandShow } from './seedBandShows';
+import { listBandShows, type BandShow } from './bandShows';
 import type { SeedContext } from './SeedContext';
 
 const RECENT_DAY_COUNT = 45;

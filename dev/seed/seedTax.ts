@@ -5,7 +5,7 @@ import {
 } from '../../model/mileage/mileage';
 import { buildUpsert } from '../../model/sync/change';
 import { listPaymentPeriods } from '../../model/tax/paymentPeriods';
-import { listBandShows } from './seedBandShows';
+import { listBandShows } from './bandShows';
 import type { SeedContext } from './SeedContext';
 import type { SeedRole } from './testLogins';
 

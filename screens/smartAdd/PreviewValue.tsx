@@ -25,7 +25,7 @@ interface Props {
   renderEditor(closeEditor: () => void): ReactElement;
 }
 
-/** A dim label over a bright value. A tap opens its editor. */
+/** A value with its caption above it. A tap opens its editor. */
 export function PreviewValue({
   label,
   value,
