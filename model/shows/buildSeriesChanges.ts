@@ -48,7 +48,7 @@ export function buildSeriesChanges(
   const fields = showFieldsSchema.parse({
     ...source,
     status: 'booked',
-    seriesId: generateId(),
+    seriesId: dates.length > 1 ? generateId() : null,
   });
   const members = tables.lineupMember
     .listByShow(source.id)

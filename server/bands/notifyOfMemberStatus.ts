@@ -4,6 +4,7 @@ import type {
   BandMemberStatus,
 } from '../../model/bands/bandMember';
 import { createNotifications } from '../notifications/createNotifications';
+import { markNotificationsRead } from '../notifications/editNotifications';
 import type { RecordTransaction } from '../sync/RecordTransaction';
 
 function describeAnswer(
@@ -19,24 +20,31 @@ function describeAnswer(
 }
 
 /** Tells `member` of their invitation, or the band's owner of their answer. */
-export function notifyOfMemberStatus(
+export async function notifyOfMemberStatus(
   transaction: RecordTransaction,
   band: Band,
   member: BandMember,
   previousStatus: BandMemberStatus | undefined,
 ): Promise<void> {
   const subject = { refId: band.id, body: band.name };
-  return member.status === 'invited'
-    ? createNotifications(transaction, [member.userId], {
-        ...subject,
-        kind: 'bandInvitation',
-        groupKey: `band:${band.id}`,
-        title: `${band.ownerName} invited you to a band`,
-      })
-    : createNotifications(transaction, [band.ownerId], {
-        ...subject,
-        kind: 'bandAnswer',
-        groupKey: member.id,
-        title: describeAnswer(member, previousStatus),
-      });
+  if (member.status === 'invited') {
+    await createNotifications(transaction, [member.userId], {
+      ...subject,
+      kind: 'bandInvitation',
+      groupKey: `band:${band.id}`,
+      title: `${band.ownerName} invited you to a band`,
+    });
+    return;
+  }
+  await markNotificationsRead(transaction, {
+    kind: 'bandInvitation',
+    refId: band.id,
+    userIds: [member.userId],
+  });
+  await createNotifications(transaction, [band.ownerId], {
+    ...subject,
+    kind: 'bandAnswer',
+    groupKey: member.id,
+    title: describeAnswer(member, previousStatus),
+  });
 }

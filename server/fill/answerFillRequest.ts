@@ -5,6 +5,7 @@ import { HttpError } from '../http/HttpError';
 import { writeConfirmedSlot } from '../lineup/writeConfirmedSlot';
 import { hasBlockBetween } from '../network/relationships';
 import { createNotifications } from '../notifications/createNotifications';
+import { markNotificationsRead } from '../notifications/editNotifications';
 import type { RecordTransaction } from '../sync/RecordTransaction';
 import {
   publishRecipientViews,
@@ -12,7 +13,7 @@ import {
   selectRecipients,
   type Recipient,
 } from './fillRequestViews';
-import { editNotifications, updateOpenRequest } from './fillRequestWrites';
+import { updateOpenRequest } from './fillRequestWrites';
 import type { FillRequestRow } from './tables';
 
 const CLOSED_REFUSALS = {
@@ -110,8 +111,10 @@ async function declineRequest(
   publishRecipientViews(transaction, request, [
     { ...recipient, answer: 'decline' },
   ]);
-  await editNotifications(transaction, request.id, [recipient.userId], {
-    read: true,
+  await markNotificationsRead(transaction, {
+    kind: 'fillRequest',
+    refId: request.id,
+    userIds: [recipient.userId],
   });
   if (
     request.status === 'open' &&

@@ -1,5 +1,5 @@
 import { describeFillOffer } from '../../formatters/fill';
-import { loadNotifications } from '../notifications/loadNotifications';
+import { editNotifications } from '../notifications/editNotifications';
 import { removeNotifications } from '../notifications/removeNotifications';
 import type { RecordTransaction } from '../sync/RecordTransaction';
 import {
@@ -8,30 +8,6 @@ import {
   selectRecipients,
 } from './fillRequestViews';
 import type { FillRequestRow } from './tables';
-
-/** Edits the notifications of `userIds` about a request, without notifying them again. */
-export async function editNotifications(
-  transaction: RecordTransaction,
-  requestId: string,
-  userIds: string[],
-  fields: { read: true } | { body: string },
-): Promise<void> {
-  const notifications = await loadNotifications(
-    transaction,
-    ['fillRequest'],
-    [requestId],
-  );
-  const ownerIds = new Set(userIds);
-  for (const notification of notifications) {
-    if (ownerIds.has(notification.ownerId)) {
-      transaction.records.putRecord('notification', {
-        ...notification,
-        ...fields,
-        updatedAt: transaction.now,
-      });
-    }
-  }
-}
 
 /**
  * Stores `fields` and publishes the result, unless the request is closed. The recipients'
@@ -57,8 +33,11 @@ export async function updateOpenRequest(
   publishRecipientViews(transaction, request, recipients);
   await editNotifications(
     transaction,
-    requestId,
-    recipients.map(recipient => recipient.userId),
+    {
+      kind: 'fillRequest',
+      refId: requestId,
+      userIds: recipients.map(recipient => recipient.userId),
+    },
     request.status === 'open'
       ? { body: describeFillOffer(request) }
       : { read: true },

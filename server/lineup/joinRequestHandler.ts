@@ -12,6 +12,7 @@ import {
 } from '../network/findReachableUser';
 import { hasConnectionBetween } from '../network/relationships';
 import { createNotifications } from '../notifications/createNotifications';
+import { markNotificationsRead } from '../notifications/editNotifications';
 import {
   assertAllowed,
   type RecordHandler,
@@ -126,6 +127,13 @@ export const joinRequestHandler: RecordHandler<JoinRequest> = {
       id,
       data: next ?? null,
     });
+    if (previous?.status === 'requested') {
+      await markNotificationsRead(transaction, {
+        kind: 'joinRequest',
+        refId: id,
+        userIds: [leaderId],
+      });
+    }
     if (next?.status === 'requested') {
       const title = `${next.playerName} asks to join your show`;
       await notifyOfRequest(transaction, next, leaderId, title);

@@ -3,6 +3,7 @@ import {
   type Connection,
 } from '../../model/network/connection';
 import { createNotifications } from '../notifications/createNotifications';
+import { markNotificationsRead } from '../notifications/editNotifications';
 import {
   assertAllowed,
   assertImmutable,
@@ -108,8 +109,15 @@ export const connectionHandler: RecordHandler<Connection> = {
       return;
     }
     await publishConnection(transaction, next);
-    const previousStatus = (previous ?? obsolete)?.status;
-    if (next.status !== previousStatus && next.status !== 'declined') {
+    const request = previous ?? obsolete;
+    if (request?.status === 'pending' && next.status !== 'pending') {
+      await markNotificationsRead(transaction, {
+        kind: 'connectionRequest',
+        refId: request.id,
+        userIds: [userId],
+      });
+    }
+    if (next.status !== request?.status && next.status !== 'declined') {
       await notifyOtherUser(transaction, userId, next);
     }
   },

@@ -1,5 +1,8 @@
 import { formatShortDate } from '../../formatters/dates';
-import { formatCents } from '../../formatters/money';
+import {
+  listPayChanges,
+  listScheduleChanges,
+} from '../../formatters/showChanges';
 import { formatSetTimes } from '../../formatters/shows';
 import { joinDetails } from '../../formatters/text';
 import {
@@ -13,20 +16,14 @@ import {
   createNotifications,
   hasUnreadNotification,
 } from '../notifications/createNotifications';
+import { markNotificationsRead } from '../notifications/editNotifications';
 import type { RecordTransaction, ShowChange } from '../sync/RecordTransaction';
-
-const SCHEDULE_FIELDS = [
-  'date',
-  'setStart',
-  'setEnd',
-  'timeZone',
-  'venueId',
-] as const;
 
 interface LineupEvent {
   userId: string | null;
   kind: NotificationKind;
   title: string;
+  groupKey?: string;
 }
 
 /** Returns the event for a slot whose status changed. `previous` is undefined for a new slot. */
@@ -34,6 +31,7 @@ function describeStatusChange(
   show: Show,
   previous: LineupMember | undefined,
   slot: LineupMember,
+  isNewSeries: boolean,
 ): LineupEvent | null {
   const { userId, name } = slot;
   const toOwner = { userId: show.ownerId };
@@ -44,7 +42,8 @@ function describeStatusChange(
       return {
         userId,
         kind: 'showInvitation',
-        title: `${show.ownerName} invited you to play`,
+        title: `${show.ownerName} invited you to play${isNewSeries ? ' several dates' : ''}`,
+        groupKey: `invitation:${show.seriesId ?? show.id}`,
       };
     case 'requested':
       return {
@@ -84,26 +83,26 @@ function describeShowChange(
   previous: LineupMember,
   slot: LineupMember,
 ): LineupEvent | null {
-  const { userId, agreedPayCents } = slot;
+  const { userId } = slot;
   if (after.status === 'cancelled') {
     return before.status === 'cancelled'
       ? null
       : { userId, kind: 'showCancelled', title: 'Show cancelled' };
   }
-  const isPayChanged =
-    agreedPayCents !== previous.agreedPayCents ||
-    slot.paymentRole !== previous.paymentRole;
-  const hasPay = agreedPayCents !== null && slot.paymentRole !== 'unpaid';
-  const title = joinDetails(
-    before.status === 'cancelled' && 'The show is back on',
-    SCHEDULE_FIELDS.some(field => before[field] !== after[field]) &&
-      'The date, time or venue changed',
-    isPayChanged &&
-      (hasPay
-        ? `Your pay is now ${formatCents(agreedPayCents)}`
-        : 'Your pay changed'),
-  );
-  return title === '' ? null : { userId, kind: 'showChanged', title };
+  const notices = [
+    ...listScheduleChanges(before, after),
+    ...listPayChanges(previous, slot),
+  ];
+  if (notices.length === 0) {
+    return null;
+  }
+  return {
+    userId,
+    kind: 'showChanged',
+    title: joinDetails(...notices.map(notice => notice.text)),
+    // A notification replaces only one about the same subjects, so a raise cannot hide a new date.
+    groupKey: `change:${after.id}:${notices.map(notice => notice.subject).join('-')}`,
+  };
 }
 
 function describeShow(show: Show): string {
@@ -114,14 +113,6 @@ function describeShow(show: Show): string {
   );
 }
 
-/** A series sends one invitation, and repeated edits of a show leave one notification. */
-function getGroupKey(show: Show, kind: NotificationKind): string | undefined {
-  if (kind === 'showInvitation') {
-    return `invitation:${show.seriesId ?? show.id}`;
-  }
-  return kind === 'showChanged' ? `change:${show.id}` : undefined;
-}
-
 async function sendEvent(
   transaction: RecordTransaction,
   show: Show,
@@ -130,8 +121,8 @@ async function sendEvent(
   if (!event?.userId) {
     return;
   }
-  const { userId, kind, title } = event;
-  const groupKey = getGroupKey(show, kind);
+  const { userId, kind, title, groupKey } = event;
+  // A series sends one invitation, which opens its first show.
   const isSeriesInvitation =
     kind === 'showInvitation' && show.seriesId !== null;
   if (
@@ -155,15 +146,23 @@ async function notifyCurrentMembers(
   before: ShowSnapshot | undefined,
   { show, members }: ShowSnapshot,
 ): Promise<void> {
+  const isNewSeries = !before && show.seriesId !== null;
   for (const slot of members) {
     const previous = before?.members.find(member => member.id === slot.id);
+    if (previous?.status === 'invited' && slot.status !== 'invited') {
+      await markNotificationsRead(transaction, {
+        kind: 'showInvitation',
+        refId: show.id,
+        userIds: [slot.userId],
+      });
+    }
     const isNewlyLinked =
       slot.status === 'invited' && slot.userId !== previous?.userId;
     if (!before || previous?.status !== slot.status || isNewlyLinked) {
       await sendEvent(
         transaction,
         show,
-        describeStatusChange(show, previous, slot),
+        describeStatusChange(show, previous, slot, isNewSeries),
       );
     } else if (isActiveMember(slot)) {
       await sendEvent(

@@ -130,3 +130,43 @@ test('after 90 days only unread notifications remain', async () => {
     'Marcus',
   ]);
 });
+
+async function pullChangeTitles(user) {
+  return (await user.pullRecords('notification'))
+    .filter(({ kind }) => kind === 'showChanged')
+    .map(({ title }) => title)
+    .sort();
+}
+
+test('a change of pay does not replace the notification of a new date', async () => {
+  const { priya, dana, showId, danaSlotId } = await createBookedShow(server);
+  await priya.saveChanges(buildUpsert('show', showId, { date: '2027-01-16' }));
+
+  await priya.saveChanges(
+    buildUpsert('lineupMember', danaSlotId, { agreedPayCents: 17_500 }),
+  );
+
+  expect(await pullChangeTitles(dana)).toEqual([
+    'Moved from Jan 15 to Jan 16',
+    'Your pay is now $175.00',
+  ]);
+});
+
+test('two changes of time leave one notification', async () => {
+  const { priya, dana, showId } = await createBookedShow(server);
+  await priya.saveChanges(buildUpsert('show', showId, { setStart: '21:00' }));
+
+  await priya.saveChanges(buildUpsert('show', showId, { setStart: '21:30' }));
+
+  expect(await pullChangeTitles(dana)).toEqual(['The set time changed']);
+});
+
+test('a change of payment role says who pays', async () => {
+  const { priya, dana, danaSlotId } = await createBookedShow(server);
+
+  await priya.saveChanges(
+    buildUpsert('lineupMember', danaSlotId, { paymentRole: 'paidByVenue' }),
+  );
+
+  expect(await pullChangeTitles(dana)).toEqual(['The venue now pays you']);
+});

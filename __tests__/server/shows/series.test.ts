@@ -158,3 +158,16 @@ test.each([
     );
   },
 );
+
+test.each([
+  [['2027-01-22'], 'Priya invited you to play'],
+  [['2027-01-22', '2027-01-29'], 'Priya invited you to play several dates'],
+])('the invitation to %j reads "%s"', async (dates, title) => {
+  const dana = await addPlayer('Dana', 'confirmed');
+
+  const { copyId } = await repeatShow(dates);
+
+  expect(await dana.pullRecords('notification')).toContainEqual(
+    expect.objectContaining({ refId: copyId, title }),
+  );
+});
