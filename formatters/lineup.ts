@@ -1,6 +1,11 @@
 import type { BandMemberStatus } from '../model/bands/bandMember';
 import type { JoinRequest } from '../model/lineup/joinRequest';
-import type { LineupStatus, PaymentRole } from '../model/lineup/lineupMember';
+import {
+  isActiveMember,
+  type LineupMember,
+  type LineupStatus,
+  type PaymentRole,
+} from '../model/lineup/lineupMember';
 import type { PlayerCandidate } from '../model/lineup/playerCandidates';
 import { pickTerms, type Terms } from '../model/lineup/terms';
 import { formatFullDate } from './dates';
@@ -41,6 +46,18 @@ export function formatTerms(terms: Terms): string {
     terms.paymentRole !== 'unpaid' && (formatAgreedPay(terms) ?? 'Pay not set'),
     PAYMENT_ROLE_LABELS[terms.paymentRole],
   );
+}
+
+/** Returns a sentence that names the active `slots` with no account to notify, or null if there is none. */
+export function describeUnnotifiedPlayers(
+  slots: readonly LineupMember[],
+): string | null {
+  const names = slots
+    .filter(slot => slot.userId === null && isActiveMember(slot))
+    .map(slot => slot.name);
+  return names.length === 0
+    ? null
+    : `${names.join(', ')} ${names.length === 1 ? 'isn’t' : 'aren’t'} on Gigtill, so tell them yourself.`;
 }
 
 /** Returns `Blue Room · Fri, Jan 15, 2027 · Bass`. */

@@ -89,11 +89,32 @@ test('a paid invoice is in the books once, with its extra line and its deposit',
   await app.pressControl('Mark as sent');
 
   await app.pressControl('Mark paid');
-  await app.pressControl('Done');
+  await app.pressControl('Confirm');
   await app.findByLabelText('Balance: $0');
   await app.pressControl('Back');
   await app.pressControl('Back');
   await app.pressControl('Money tab');
 
   expect(await app.findByLabelText('Net: $675.50')).toBeVisible();
+});
+
+test('an invoice cannot be marked paid on a future date', async () => {
+  const app = await openInvoice();
+  await app.pressControl('Mark as sent');
+  await app.pressControl('Mark paid');
+
+  await app.pickDateOrTime('Date paid', '2028-01-08');
+
+  expect(app.getByLabelText('Confirm')).toBeDisabled();
+});
+
+test('the invoice of a cancelled show says so', async () => {
+  const app = await openInvoice();
+  await app.pressControl('Back');
+  await app.pressControl('Cancel show');
+  await app.answerDialog('Cancel show');
+
+  await app.pressControl('Invoice');
+
+  expect(await app.findByText('This show is cancelled')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import { formatIsoDate } from '../../formatters/dates';
 import { formatCentsCompact } from '../../formatters/money';
 import { formatSetTimes, SHOW_STATUS_LABELS } from '../../formatters/shows';
 import { formatCount } from '../../formatters/text';
+import { listVacatedSlots } from '../../model/fill/fillLists';
 import type { LineupMember } from '../../model/lineup/lineupMember';
 import { getShowName, type Show } from '../../model/shows/show';
 import { getUserPayCents } from '../../model/shows/userShows';
@@ -27,9 +28,16 @@ function describeOpenState(
       ? 'Needs your answer'
       : null;
   }
-  return show.status === 'booked' && invitedMembers.length > 0
-    ? `Waiting on ${formatCount(invitedMembers.length, 'player')}`
-    : null;
+  if (show.status === 'booked' && listVacatedSlots(members, []).length > 0) {
+    return 'Needs a sub';
+  }
+  if (invitedMembers.length === 0) {
+    return null;
+  }
+  const players = formatCount(invitedMembers.length, 'player');
+  return show.status === 'booked'
+    ? `Waiting on ${players}`
+    : `${players} never confirmed`;
 }
 
 /** A show in a list, with the owner's fee or the member's own pay. It opens Show Detail. */

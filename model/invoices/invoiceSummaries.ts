@@ -12,7 +12,11 @@ import { getInvoiceState, type Invoice, type InvoiceState } from './invoice';
 const STATE_ORDER: InvoiceState[] = ['overdue', 'sent', 'draft', 'paid'];
 
 export type InvoiceSummary = Invoice &
-  InvoiceTotals & { state: InvoiceState; showName: string };
+  InvoiceTotals & {
+    state: InvoiceState;
+    showName: string;
+    isShowCancelled: boolean;
+  };
 
 function compareSummaries(left: InvoiceSummary, right: InvoiceSummary): number {
   if (left.state !== right.state) {
@@ -38,6 +42,7 @@ export function listInvoiceSummaries(
         ...calculateInvoiceTotals(invoice, entries, invoice.ownerId),
         state: getInvoiceState(invoice, today),
         showName: show ? getShowName(show) : 'Deleted show',
+        isShowCancelled: show?.status === 'cancelled',
       };
     })
     .sort(compareSummaries);

@@ -1,3 +1,4 @@
+import { sumAmounts } from '../money/amounts';
 /** A player may log a show alone before its leader links them. Merging makes the pay count once. */
 import { moneyEntryFieldsSchema, type MoneyEntry } from '../money/moneyEntry';
 import { getFeeEntryId, parseFeeEntryShowId } from '../settlement/generatedIds';
@@ -25,6 +26,18 @@ export function listMergeableShows(
           .listByShow(show.id)
           .some(slot => slot.userId !== userId && isCurrentSlot(slot)),
     );
+}
+
+/** Returns the pay that the show `soloShowId` counts as received. A merge subtracts it from what is owed. */
+export function sumReceivedPay(
+  entries: RecordTable<MoneyEntry>,
+  soloShowId: string,
+): number {
+  return sumAmounts(
+    entries
+      .listByShow(soloShowId)
+      .filter(entry => entry.category === 'show' && !entry.isAwaitingPayment),
+  );
 }
 
 function buildEntryTransfer(

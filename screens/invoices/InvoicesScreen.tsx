@@ -37,6 +37,7 @@ function InvoiceRow({ summary }: { summary: InvoiceSummary }): ReactElement {
       {...INVOICE_STATE_ICONS[state]}
       title={summary.showName}
       subtitle={joinDetails(number && `#${number}`, formatPaymentDate(summary))}
+      warning={summary.isShowCancelled ? 'Show cancelled' : undefined}
       accessibilityHint={INVOICE_STATE_LABELS[state]}
       value={formatCentsCompact(state === 'paid' ? totalCents : balanceCents)}
       onPress={() => navigation.navigate('Invoice', { showId, invoiceId: id })}

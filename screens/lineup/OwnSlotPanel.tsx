@@ -13,7 +13,10 @@ import { useSaveIfConfirmed } from '../../contexts/lineup/useSaveIfConfirmed';
 import { useNow } from '../../contexts/useNow';
 import { useSaveChanges } from '../../contexts/useSaveChanges';
 import { formatTerms } from '../../formatters/lineup';
-import { isActiveMember } from '../../model/lineup/lineupMember';
+import {
+  isActiveMember,
+  type LineupMember,
+} from '../../model/lineup/lineupMember';
 import { findConflicts } from '../../model/shows/findConflicts';
 import type { Show } from '../../model/shows/show';
 import { createUpcomingPredicate } from '../../model/shows/showTimes';
@@ -21,6 +24,12 @@ import { findUserSlot } from '../../model/shows/userShows';
 import { buildUpsert } from '../../model/sync/change';
 import { STATUS_ICONS } from './memberRows';
 import { MergeOffers } from './MergeOffers';
+
+function describeOwnTerms(slot: LineupMember, show: Show): string {
+  return slot.paymentRole === 'payer'
+    ? `${formatTerms(slot)}\n${show.ownerName} also gives you the band’s pay to pass on.`
+    : formatTerms(slot);
+}
 
 /** The user's own slot in another leader's show, with their answer to it. */
 export function OwnSlotPanel({ show }: { show: Show }): ReactElement | null {
@@ -65,7 +74,7 @@ export function OwnSlotPanel({ show }: { show: Show }): ReactElement | null {
         <StatusMessage
           tone="info"
           title={`${show.ownerName} invited you`}
-          detail={formatTerms(slot)}
+          detail={describeOwnTerms(slot, show)}
         />
         <ConflictWarnings conflicts={conflicts} />
         <Columns>
@@ -98,7 +107,7 @@ export function OwnSlotPanel({ show }: { show: Show }): ReactElement | null {
       <ListRow
         {...STATUS_ICONS.confirmed}
         title="You’re confirmed"
-        subtitle={formatTerms(slot)}
+        subtitle={describeOwnTerms(slot, show)}
       />
     </>
   );

@@ -60,18 +60,25 @@ function MarkPaidSheet({
 interface Props extends SheetProps {
   label?: string;
   variant?: ButtonVariant;
+  disabled?: boolean;
 }
 
 /** A button that asks for the date of a payment before recording it. */
 export function MarkPaidButton({
   label = 'Mark paid',
   variant,
+  disabled,
   ...sheet
 }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label={label} variant={variant} onPress={() => setIsOpen(true)} />
+      <Button
+        label={label}
+        variant={variant}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <MarkPaidSheet {...sheet} onClose={() => setIsOpen(false)} />}
     </>
   );

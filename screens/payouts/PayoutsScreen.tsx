@@ -25,6 +25,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { MarkAllPaidBar } from './paying/MarkAllPaidBar';
 import { PayoutRow } from './paying/PayoutRow';
 import { MarkReceivedButton } from './receiving/MarkReceivedButton';
+import { UnconfirmedPlayersRow } from './UnconfirmedPlayersRow';
 
 function NoPayouts({ show }: { show: Show }): ReactElement {
   const navigation = useNavigation();
@@ -92,26 +93,30 @@ export function PayoutsScreen({ route }: ScreenProps<'Payouts'>): ReactElement {
           />
         )}
         header={
-          <SummaryPanel>
-            <Body $align="center" numberOfLines={2}>
-              {joinDetails(showName, formatShowDate(showDate, today))}
-            </Body>
-            {isPayer && (
-              <FigureRow
-                figures={[
-                  {
-                    label: 'Left to pay',
-                    value: formatCents(sumAmounts(unpaidPayouts)),
-                    color: unpaidPayouts.length > 0 ? 'warning' : 'textPrimary',
-                  },
-                  {
-                    label: 'You paid',
-                    value: formatCents(sumAmounts(paidPayouts)),
-                  },
-                ]}
-              />
-            )}
-          </SummaryPanel>
+          <>
+            <SummaryPanel>
+              <Body $align="center" numberOfLines={2}>
+                {joinDetails(showName, formatShowDate(showDate, today))}
+              </Body>
+              {isPayer && (
+                <FigureRow
+                  figures={[
+                    {
+                      label: 'Left to pay',
+                      value: formatCents(sumAmounts(unpaidPayouts)),
+                      color:
+                        unpaidPayouts.length > 0 ? 'warning' : 'textPrimary',
+                    },
+                    {
+                      label: 'You paid',
+                      value: formatCents(sumAmounts(paidPayouts)),
+                    },
+                  ]}
+                />
+              )}
+            </SummaryPanel>
+            {show && <UnconfirmedPlayersRow show={show} />}
+          </>
         }
         empty={show && <NoPayouts show={show} />}
       />

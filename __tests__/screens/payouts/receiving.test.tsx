@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { getFeeEntryId } from '../../../model/settlement/generatedIds';
 import { buildUpsert } from '../../../model/sync/change';
-import { buildNewEntry } from '../../support/changes';
+import { buildNewEntry, buildNewShow } from '../../support/changes';
 import {
   createPayoutShow,
   createCompletedShow,
@@ -133,4 +133,60 @@ test('a member paid by the venue gets income by marking it received', async () =
 
   await app.findByText('Nobody owes you');
   await waitFor(async () => expect(await pullNetCents(dana)).toBe(25_000));
+});
+
+test('a payer is told how much of their payout they pass on', async () => {
+  const { dana } = await createCompletedShow(server, { paymentRole: 'payer' });
+  const app = await renderSignedInApp(server, dana);
+  await app.pressControl('Owed to you, $750.00');
+
+  await app.pressControl(/^Blue Room, Owed/);
+
+  expect(
+    await app.findByText('As the payer, you pass $500.00 on to the band.'),
+  ).toBeVisible();
+});
+
+/** Opens the show that owes Dana $250, whose own $200 copy of it has completed too. */
+async function openShowWithCompletedCopy() {
+  const { dana } = await createCompletedShow(server);
+  await dana.saveChanges(buildNewShow({ title: 'My copy', feeCents: 20_000 }));
+  const app = await renderSignedInApp(server, dana);
+  await app.pressControl('Owed to you, $250.00');
+  await app.pressControl(/^Blue Room, Owed/);
+  await app.pressControl('Open show');
+  await app.findByText('Your copy counts $200.00 as already paid to you.');
+  return app;
+}
+
+async function mergeCopy(app: RenderedApp) {
+  await app.pressControl('Merge My copy');
+  await app.answerDialog('Merge');
+  await waitFor(() =>
+    expect(app.queryByLabelText('Merge My copy')).not.toBeOnTheScreen(),
+  );
+  await app.pressControl('Back');
+}
+
+test('a merged fee that was received reduces what is owed', async () => {
+  const app = await openShowWithCompletedCopy();
+
+  await mergeCopy(app);
+
+  expect(await app.findByLabelText('Total: $50.00')).toBeVisible();
+  expect(
+    app.getByText('You’ve already recorded $200.00 of it for this show.'),
+  ).toBeVisible();
+});
+
+test('"Not paid yet" before a merge leaves the whole pay owed', async () => {
+  const app = await openShowWithCompletedCopy();
+  await app.pressControl('Not paid yet');
+  await waitFor(() =>
+    expect(app.queryByLabelText('Not paid yet')).not.toBeOnTheScreen(),
+  );
+
+  await mergeCopy(app);
+
+  expect(await app.findByLabelText('Total: $250.00')).toBeVisible();
 });

@@ -30,6 +30,15 @@ export function InvoiceStatus({
         title={INVOICE_STATE_LABELS[state]}
         subtitle={formatPaymentDate(invoice)}
       />
+      {show.status === 'cancelled' && state !== 'paid' && (
+        <PaddedStack>
+          <StatusMessage
+            tone="warning"
+            title="This show is cancelled"
+            detail="The invoice isn’t in Owed to you. Edit it to charge a cancellation fee, which counts once it’s paid."
+          />
+        </PaddedStack>
+      )}
       {hasFeeChanged && (
         <PaddedStack>
           <StatusMessage

@@ -12,6 +12,7 @@ import type { Payout } from '../../../model/lineup/payout';
 import { isOwedByUser } from '../../../model/payouts/payables';
 import { buildPayoutOwedChange } from '../../../model/payouts/payoutChanges';
 import { canRecordPayout } from '../../../model/payouts/showPayouts';
+import { PassedOnPayNote } from '../PassedOnPayNote';
 import { STATUS_APPEARANCES } from '../statusAppearances';
 import { MarkPayoutsPaidButton } from './MarkPayoutsPaidButton';
 import { PaymentActions } from './PaymentActions';
@@ -96,6 +97,7 @@ export function PayoutRow({
       value={formatCents(payout.amountCents)}
       isInitiallyExpanded={isInitiallyExpanded}
     >
+      <PassedOnPayNote payout={payout} />
       <PayoutDetails payout={payout} />
       {children}
     </ExpandableRow>

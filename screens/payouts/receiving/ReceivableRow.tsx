@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Stack } from '../../../components/layout/containers';
 import { ExpandableRow } from '../../../components/lists/ExpandableRow';
-import { Body } from '../../../components/text';
+import { Body, Caption } from '../../../components/text';
 import { useAccount, useTables } from '../../../contexts/AccountContext';
 import { useToday } from '../../../contexts/useNow';
 import { useSaveChanges } from '../../../contexts/useSaveChanges';
@@ -12,6 +12,7 @@ import { buildEntryPaidChanges } from '../../../model/payouts/buildFeePaidChange
 import type { Receivable } from '../../../model/payouts/receivables';
 import { MarkPaidButton } from '../MarkPaidButton';
 import { OpenShowButton } from '../OpenShowButton';
+import { PassedOnPayNote } from '../PassedOnPayNote';
 import { STATUS_APPEARANCES } from '../statusAppearances';
 import { MarkReceivedButton } from './MarkReceivedButton';
 
@@ -28,7 +29,21 @@ function ReceivableDetails({ receivable }: Props): ReactElement | undefined {
   switch (source) {
     case 'payout': {
       const payout = tables.payout.getById(id);
-      return payout && <Body>{describePayout(payout, userId)}</Body>;
+      return (
+        payout && (
+          <>
+            <Body>{describePayout(payout, userId)}</Body>
+            <PassedOnPayNote payout={payout} />
+            {amountCents < payout.amountCents && (
+              <Caption>
+                You’ve already recorded{' '}
+                {formatCents(payout.amountCents - amountCents)} of it for this
+                show.
+              </Caption>
+            )}
+          </>
+        )
+      );
     }
     case 'venuePay': {
       const show = tables.show.getById(showId);

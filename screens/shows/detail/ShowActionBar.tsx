@@ -7,7 +7,7 @@ import type { Show } from '../../../model/shows/show';
 import { CalendarExportButton } from '../../calendar/CalendarExportButton';
 import { ChatButton } from '../../chats/ChatButton';
 
-export function ShowActionBar({ show }: { show: Show }): ReactElement {
+export function ShowActionBar({ show }: { show: Show }): ReactElement | null {
   const navigation = useNavigation();
   const { userId } = useAccount();
   const showId = show.id;
@@ -19,10 +19,13 @@ export function ShowActionBar({ show }: { show: Show }): ReactElement {
       member => member.userId === userId && member.status === 'confirmed',
     );
 
+  if (!isPlaying) {
+    return null;
+  }
   return (
     <ActionBar>
-      {isPlaying && <ChatButton type="show" parentId={showId} />}
-      {isPlaying && members.length > 0 && (
+      <ChatButton type="show" parentId={showId} />
+      {members.length > 0 && (
         <Button
           label="Payouts"
           icon="hand-coin-outline"
@@ -36,9 +39,7 @@ export function ShowActionBar({ show }: { show: Show }): ReactElement {
           onPress={() => navigation.navigate('Invoice', { showId })}
         />
       )}
-      {isPlaying && show.status !== 'cancelled' && (
-        <CalendarExportButton show={show} />
-      )}
+      {show.status !== 'cancelled' && <CalendarExportButton show={show} />}
     </ActionBar>
   );
 }

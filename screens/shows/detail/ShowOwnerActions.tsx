@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { Columns } from '../../../components/layout/Columns';
 import { PaddedStack } from '../../../components/layout/containers';
+import { useTable } from '../../../contexts/AccountContext';
 import { useServices } from '../../../contexts/AppContext';
 import { useToday } from '../../../contexts/useNow';
 import { useSaveChanges } from '../../../contexts/useSaveChanges';
+import { describeUnnotifiedPlayers } from '../../../formatters/lineup';
 import type { Show } from '../../../model/shows/show';
 import { buildDelete, buildUpsert } from '../../../model/sync/change';
 
@@ -14,7 +16,13 @@ export function ShowOwnerActions({ show }: { show: Show }): ReactElement {
   const { dialogs } = useServices();
   const saveChanges = useSaveChanges();
   const isBooked = show.status === 'booked';
+  const slots = useTable('lineupMember').listByShow(show.id);
   const isShowDay = show.date <= useToday();
+
+  const appendUnnotifiedPlayers = (message: string): string => {
+    const warning = isBooked && describeUnnotifiedPlayers(slots);
+    return warning ? `${message}\n\n${warning}` : message;
+  };
 
   const completeShow = (): Promise<boolean> =>
     saveChanges([buildUpsert('show', show.id, { status: 'completed' })]);
@@ -22,8 +30,9 @@ export function ShowOwnerActions({ show }: { show: Show }): ReactElement {
   const cancelShow = async (): Promise<void> => {
     const isConfirmed = await dialogs.requestConfirmation({
       title: 'Cancel this show?',
-      message:
-        'It stays in your list as cancelled, and anyone in the lineup is told.',
+      message: appendUnnotifiedPlayers(
+        'It stays in your list as cancelled, and its players on Gigtill are told.',
+      ),
       confirmLabel: 'Cancel show',
       cancelLabel: 'Keep',
       confirmStyle: 'destructive',
@@ -38,8 +47,9 @@ export function ShowOwnerActions({ show }: { show: Show }): ReactElement {
   const deleteShow = async (): Promise<void> => {
     const isConfirmed = await dialogs.requestConfirmation({
       title: 'Delete this show?',
-      message:
+      message: appendUnnotifiedPlayers(
         'Its lineup, itinerary, setlist, invoice and anything still owed go with it. Money that was already received or paid stays in everyone’s books.',
+      ),
       confirmLabel: 'Delete',
       cancelLabel: 'Keep',
       confirmStyle: 'destructive',

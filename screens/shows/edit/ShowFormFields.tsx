@@ -21,6 +21,7 @@ import {
 } from '../../../model/common/clockTime';
 import { SHOW_STATUSES } from '../../../model/shows/show';
 import { TimeZoneField } from './TimeZoneField';
+import { UnnotifiedPlayersWarning } from './UnnotifiedPlayersWarning';
 
 const STATUS_OPTIONS = buildOptions(SHOW_STATUSES, SHOW_STATUS_LABELS);
 
@@ -66,6 +67,7 @@ export function ShowFormFields({
           {...bindField('setEnd')}
         />
       </Columns>
+      {record && <UnnotifiedPlayersWarning show={record} draft={values} />}
       <AmountField
         label="Agreed fee"
         placeholder="Optional"
