@@ -8,13 +8,15 @@ const server = setUpTestServer();
 
 let priya;
 let app;
+let originalShows;
 
 beforeEach(async () => {
   priya = await signUpUser(server, 'Priya');
-  await priya.saveChanges(
+  originalShows = [
     buildNewShow({ title: 'Blue Room', date: '2027-01-15' }),
     buildNewShow({ title: 'Pier 17', date: '2027-01-29' }),
-  );
+  ];
+  await priya.saveChanges(...originalShows);
   app = await renderSignedInApp(server, priya);
   await app.pressControl(/^Blue Room/);
   await app.pressControl('Duplicate or repeat');
@@ -23,7 +25,7 @@ beforeEach(async () => {
 async function pullCopyDates() {
   const shows = await priya.pullRecords('show');
   return shows
-    .filter(show => show.seriesId)
+    .filter(show => originalShows.every(({ recordId }) => recordId !== show.id))
     .map(show => show.date)
     .sort();
 }
