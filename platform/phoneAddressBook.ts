@@ -1,15 +1,13 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import Contacts, { type Contact } from 'react-native-contacts';
 import type { DeviceContact } from '../model/directory/listImportableContacts';
 import type { AddressBook } from '../services/device/AddressBook';
+import { requestAndroidPermission } from './requestAndroidPermission';
 
 async function requestPermission(): Promise<boolean> {
   // On Android the library's own request never resolves, because it does not receive the result.
   if (Platform.OS === 'android') {
-    const result = await PermissionsAndroid.request(
-      PermissionsAndroid.PERMISSIONS.READ_CONTACTS,
-    );
-    return result === PermissionsAndroid.RESULTS.GRANTED;
+    return requestAndroidPermission('READ_CONTACTS');
   }
   const permission = await Contacts.requestPermission();
   return permission === 'authorized' || permission === 'limited';

@@ -1,22 +1,16 @@
 import Geolocation from '@react-native-community/geolocation';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type {
   LocationResult,
   LocationService,
 } from '../services/device/LocationService';
+import { requestAndroidPermission } from './requestAndroidPermission';
 
 const POSITION_OPTIONS = {
   enableHighAccuracy: false,
   timeout: 20_000,
   maximumAge: 60_000,
 };
-
-async function requestAndroidPermission(): Promise<boolean> {
-  const result = await PermissionsAndroid.request(
-    PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION,
-  );
-  return result === PermissionsAndroid.RESULTS.GRANTED;
-}
 
 function readPosition(): Promise<LocationResult> {
   return new Promise(resolve => {
@@ -45,7 +39,10 @@ export const phoneLocation: LocationService = {
       authorizationLevel: 'whenInUse',
       enableBackgroundLocationUpdates: false,
     });
-    if (isAndroid && !(await requestAndroidPermission())) {
+    if (
+      isAndroid &&
+      !(await requestAndroidPermission('ACCESS_COARSE_LOCATION'))
+    ) {
       return { status: 'denied' };
     }
     return readPosition();

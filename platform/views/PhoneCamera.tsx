@@ -6,15 +6,11 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {
-  AppState,
-  PermissionsAndroid,
-  Platform,
-  StyleSheet,
-} from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import { Camera, CameraType, type CameraApi } from 'react-native-camera-kit';
 import type { CameraProps } from '../../services/device/CameraProps';
 import { downscaleCapture } from '../downscaleCapture';
+import { requestAndroidPermission } from '../requestAndroidPermission';
 
 function Viewfinder({ ref, onFailure }: CameraProps): ReactElement {
   const cameraRef = useRef<CameraApi>(null);
@@ -67,11 +63,9 @@ export function PhoneCamera({ ref, onFailure }: CameraProps): ReactElement {
   // On Android the view starts only if it has the permission when it mounts.
   useEffect(() => {
     if (Platform.OS === 'android') {
-      PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA).then(
-        result =>
-          result === PermissionsAndroid.RESULTS.GRANTED
-            ? setIsAwaitingPermission(false)
-            : onFailure('denied'),
+      requestAndroidPermission('CAMERA').then(
+        isGranted =>
+          isGranted ? setIsAwaitingPermission(false) : onFailure('denied'),
         () => onFailure('unavailable'),
       );
     }
