@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { formatBadgeCount } from '../components/feedback/CountBadge';
@@ -23,6 +24,7 @@ import { useNotificationTaps } from './useNotificationTaps';
 import { usePushBanners } from './usePushBanners';
 
 const TAB_BAR_HEIGHT = 58;
+const BADGE_HEIGHT = 18;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -64,12 +66,19 @@ export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const unreadCount = useUnreadMessageCount();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
     freezeOnBlur: true,
     tabBarButton: renderTabButton,
     tabBarLabelPosition: 'below-icon',
-    tabBarBadgeStyle: { color: colors.textOnHighlight, fontWeight: '700' },
+    // The badge has a fixed height and no option to turn off font scaling, so the scale is cancelled.
+    tabBarBadgeStyle: {
+      color: colors.textOnHighlight,
+      fontWeight: '700',
+      fontSize: FONT_SIZES.tab / fontScale,
+      lineHeight: BADGE_HEIGHT / fontScale,
+    },
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,
       borderTopWidth: 0,

@@ -86,7 +86,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color="textPrimary" />
       )}
-      <ButtonLabel>{label}</ButtonLabel>
+      <ButtonLabel numberOfLines={3}>{label}</ButtonLabel>
     </ButtonOutline>
   );
 }

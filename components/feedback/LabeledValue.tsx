@@ -6,17 +6,18 @@ import type { ColorName } from '../../theme/themes';
 import { Caption, Figure, RowTitle } from '../text';
 
 /** The window width that one character of a large figure needs, with its share of the margins. */
-const LARGE_CHARACTER_WIDTH = 15;
+const LARGE_CHARACTER_WIDTH = 16;
 
 const Pair = styled.View`
   max-width: 100%;
 `;
 
-const WrappingRow = styled.View`
+const WrappingRow = styled.View<{ $fontScale: number }>`
   flex-direction: row;
   flex-wrap: wrap;
   justify-content: space-around;
-  gap: ${SPACING.small}px;
+  row-gap: ${SPACING.small}px;
+  column-gap: ${({ $fontScale }) => 12 * $fontScale}px;
 `;
 
 export interface LabeledValueProps {
@@ -62,7 +63,7 @@ export function FigureRow({
       ? 'medium'
       : 'large';
   return (
-    <WrappingRow>
+    <WrappingRow $fontScale={fontScale}>
       {figures.map(figure => (
         <LabeledValue
           key={figure.label}

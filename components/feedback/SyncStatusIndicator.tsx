@@ -3,6 +3,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { useAccount, useRecordState } from '../../contexts/AccountContext';
 import { WalkthroughContext } from '../../contexts/learn/WalkthroughContext';
+import { useSubscription } from '../../contexts/subscription/useSubscription';
 import { formatCount } from '../../formatters/text';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/metrics';
 import type { ColorName } from '../../theme/themes';
@@ -47,6 +48,7 @@ export function SyncStatusIndicator(): ReactElement | null {
   const unsentCount = useRecordState(state => state.unsentCount);
   const rejectionCount = useRecordState(state => state.rejections.length);
   const unsentChanges = formatCount(unsentCount, 'change');
+  const isExpired = useSubscription()?.state === 'expired';
   const isPractice = useContext(WalkthroughContext) !== null;
 
   if (isPractice) {
@@ -95,7 +97,11 @@ export function SyncStatusIndicator(): ReactElement | null {
     <StatusLine
       icon="cloud-sync-outline"
       color="warning"
-      text={`${unsentChanges} to send`}
+      text={
+        isExpired
+          ? `${unsentChanges} to send once you subscribe`
+          : `${unsentChanges} to send`
+      }
     />
   ) : (
     <StatusLine

@@ -8,8 +8,10 @@ import type { ScrollView, ScrollViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { ScrollViewGetterContext } from '../learn/useScrollIntoView';
 
+// The minimum height keeps one field in view when FooterMessages and the keyboard are both open.
 const FillingScrollView = styled.ScrollView`
   flex: 1;
+  min-height: 80px;
   border-bottom-width: 1px;
   border-bottom-color: ${({ theme }) => theme.colors.surface};
 `;

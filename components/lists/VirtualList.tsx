@@ -1,4 +1,10 @@
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useCallback,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 import { SectionHeader } from '../layout/SectionHeader';
@@ -18,6 +24,8 @@ interface Props<Item> {
   footer?: ReactNode;
   /** Displayed when `items` is empty. */
   empty?: ReactNode;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 /** The scrolling body of a list screen. It renders only the rows near the viewport. */
@@ -28,12 +36,19 @@ export function VirtualList<Item extends { id: string }>({
   header,
   footer,
   empty,
+  scrollResetKey,
 }: Props<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
   const getScrollView = useCallback(
     () => listRef.current?.getNativeScrollRef() ?? null,
     [],
   );
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [scrollResetKey]);
 
   const renderRow = ({
     item,

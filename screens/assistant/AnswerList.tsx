@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { LinkButton } from '../../components/buttons/LinkButton';
-import { LabeledValue } from '../../components/feedback/LabeledValue';
+import { FigureRow } from '../../components/feedback/LabeledValue';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { PaddedStack } from '../../components/layout/containers';
 import { ListRow } from '../../components/lists/ListRow';
@@ -87,12 +87,14 @@ export function AnswerList({ answer, onClear }: Props): ReactElement {
       header={
         <Header>
           <AnswerBox>
-            <LabeledValue label={title} value={figure} size="large" />
+            <FigureRow figures={[{ label: title, value: figure }]} />
             {notes.map(note => (
-              <Caption key={note}>{note}</Caption>
+              <Caption key={note} $align="center">
+                {note}
+              </Caption>
             ))}
             {unsentCount > 0 && (
-              <Caption $color="warning">
+              <Caption $color="warning" $align="center">
                 This leaves out {formatCount(unsentCount, 'change')} on this
                 phone that couldn’t be sent yet.
               </Caption>

@@ -7,6 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { SectionNote } from '../../components/layout/SectionNote';
+import { SummaryPanel } from '../../components/layout/SummaryPanel';
 import { ListRow } from '../../components/lists/ListRow';
 import { ShowRow } from '../../components/shows/ShowRow';
 import { useAccount, useTables } from '../../contexts/AccountContext';
@@ -72,10 +73,11 @@ export function CalendarScreen(): ReactElement {
           />
         }
         right={<AssistantButton />}
-      >
-        <MonthSwitcher selectedDate={date} onSelectDate={setSelectedDate} />
-      </HeaderPanel>
+      />
       <ScrollContent>
+        <SummaryPanel>
+          <MonthSwitcher selectedDate={date} onSelectDate={setSelectedDate} />
+        </SummaryPanel>
         <MonthGrid
           days={days}
           selectedDate={date}

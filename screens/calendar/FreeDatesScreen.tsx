@@ -3,6 +3,7 @@ import { QueryPlaceholder } from '../../components/feedback/QueryPlaceholder';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { SummaryPanel } from '../../components/layout/SummaryPanel';
 import { ListRow } from '../../components/lists/ListRow';
 import { Body } from '../../components/text';
 import { useRecord } from '../../contexts/AccountContext';
@@ -35,15 +36,16 @@ export function FreeDatesScreen({
 
   return (
     <Screen>
-      <HeaderPanel title="Free Dates">
-        {musician && (
-          <Body $align="center" numberOfLines={2}>
-            {musician.name}
-          </Body>
-        )}
-        <MonthSwitcher selectedDate={date} onSelectDate={setDate} />
-      </HeaderPanel>
+      <HeaderPanel title="Free Dates" />
       <ScrollContent>
+        <SummaryPanel>
+          {musician && (
+            <Body $align="center" numberOfLines={2}>
+              {musician.name}
+            </Body>
+          )}
+          <MonthSwitcher selectedDate={date} onSelectDate={setDate} />
+        </SummaryPanel>
         <QueryPlaceholder query={query} />
         {query.status === 'loaded' && (
           <>

@@ -83,7 +83,7 @@ export function SongQueueBar({ show }: { show: Show }): ReactElement {
         $variant="secondary"
       >
         <Fill>
-          <Caption>
+          <Caption maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {joinDetails(
               date,
               current
@@ -97,7 +97,11 @@ export function SongQueueBar({ show }: { show: Show }): ReactElement {
           >
             {current?.title ?? 'End of set'}
           </SongTitle>
-          {current && <RowTitle>{describeSong(current)}</RowTitle>}
+          {current && (
+            <RowTitle maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {describeSong(current)}
+            </RowTitle>
+          )}
         </Fill>
         {current && <Icon name="skip-next" size={30} />}
       </AdvanceButton>

@@ -8,6 +8,7 @@ import { ActionBar } from '../../components/layout/ActionBar';
 import { HeaderPanel } from '../../components/layout/HeaderPanel';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SummaryPanel } from '../../components/layout/SummaryPanel';
 import { LinkRow } from '../../components/lists/ListRow';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { Caption } from '../../components/text';
@@ -64,6 +65,11 @@ export function GearBoardScreen({
 
   const header = (
     <>
+      <SummaryPanel>
+        <Caption $align="center">
+          Within {formatDistance(GEAR_RADIUS_KM)} of home
+        </Caption>
+      </SummaryPanel>
       {!home && (
         <LinkRow
           icon="map-marker-outline"
@@ -92,11 +98,7 @@ export function GearBoardScreen({
 
   return (
     <Screen>
-      <HeaderPanel title="Gear Board">
-        <Caption $align="center">
-          Within {formatDistance(GEAR_RADIUS_KM)} of home
-        </Caption>
-      </HeaderPanel>
+      <HeaderPanel title="Gear Board" />
       <VirtualList
         items={isFilteredByPin ? pinPosts : orderedPosts}
         getSectionTitle={isFilteredByPin ? undefined : getSectionTitle}

@@ -1,3 +1,4 @@
+import { setSubscriptionState } from '../../../dev/subscriptionStates';
 import { createTestServices, renderSignedInApp } from '../../support/renderApp';
 import { setUpTestServer } from '../../support/testServer';
 import { signUpUser } from '../../support/testUser';
@@ -92,4 +93,21 @@ test('nothing is sold for a store that the server cannot verify', async () => {
 
   expect(await app.findByText(/^Purchases are unavailable/)).toBeVisible();
   expect(app.getByLabelText('Subscribe')).toBeDisabled();
+});
+
+test('a change made offline after an unknown expiry says that it needs a subscription', async () => {
+  const theo = await signUpUser(server, 'Theo');
+  const app = await renderSignedInApp(server, theo);
+  app.services.isOnline.setValue(false);
+  await setSubscriptionState(server.context, theo.userId, 'expired');
+  await app.pressControl('Add Money');
+  await app.typeText('Amount', '33');
+  await app.pressControl('Save');
+  await app.findByText('Offline · 1 change on this phone');
+
+  app.services.isOnline.setValue(true);
+
+  expect(
+    await app.findByText('1 change to send once you subscribe'),
+  ).toBeVisible();
 });

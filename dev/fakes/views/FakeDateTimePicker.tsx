@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { TextField } from '../../../components/inputs/TextField';
 import {
   clockTimeSchema,
@@ -10,6 +11,10 @@ const MODES = {
   date: { label: 'YYYY-MM-DD', schema: isoDateSchema },
   time: { label: 'HH:MM', schema: clockTimeSchema },
 };
+
+const FullWidth = styled.View`
+  width: 100%;
+`;
 
 /** A text field in place of the phone's wheels. Like them, it reports only valid values. */
 export function FakeDateTimePicker({
@@ -26,11 +31,13 @@ export function FakeDateTimePicker({
     }
   };
   return (
-    <TextField
-      label={label}
-      value={text}
-      onChange={handleChange}
-      error={schema.safeParse(text).error?.issues[0].message}
-    />
+    <FullWidth>
+      <TextField
+        label={label}
+        value={text}
+        onChange={handleChange}
+        error={schema.safeParse(text).error?.issues[0].message}
+      />
+    </FullWidth>
   );
 }

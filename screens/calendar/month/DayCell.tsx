@@ -69,7 +69,7 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
       $isSelected={isSelected}
     >
       <DayNumber
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
         $color={
           isoDate < today && !isSelected ? 'textSecondary' : 'textPrimary'
         }

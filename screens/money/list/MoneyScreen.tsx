@@ -96,6 +96,7 @@ export function MoneyScreen(): ReactElement {
           </>
         }
         empty={emptyState}
+        scrollResetKey={JSON.stringify([query.searchText, query.filter])}
       />
       {isFilterOpen && (
         <EntryFilterModal
