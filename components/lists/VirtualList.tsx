@@ -87,6 +87,8 @@ export function VirtualList<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         // On Android, clipping a row closes a sheet that the row has open.
         removeClippedSubviews={false}
+        initialNumToRender={8}
+        maxToRenderPerBatch={6}
         windowSize={5}
       />
       <Divider />

@@ -76,7 +76,11 @@ export function ControlPanel({
     0,
   );
   useEffect(() => {
-    const interval = setInterval(refreshPanel, REFRESH_INTERVAL_MS);
+    const interval = setInterval(() => {
+      if (document.getElementById('panel')?.checkVisibility()) {
+        refreshPanel();
+      }
+    }, REFRESH_INTERVAL_MS);
     return () => clearInterval(interval);
   }, []);
   const controls = Object.values(services).flatMap(
