@@ -11,8 +11,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { useWalkthroughControl } from '../../contexts/learn/WalkthroughContext';
-import { targetStyle } from '../learn/targetStyle';
+import { getTargetStyle } from '../learn/getTargetStyle';
 import { useScrollIntoView } from '../learn/useScrollIntoView';
 
 const styles = StyleSheet.create({ dimmed: { opacity: 0.5 } });
@@ -33,6 +34,7 @@ export function Touchable({
   disabled,
   ...props
 }: Props): ReactElement {
+  const { colors } = useTheme();
   const viewRef = useRef<ComponentRef<typeof Pressable>>(null);
   const { run, step, isInert } = useWalkthroughControl(label);
   useScrollIntoView(viewRef, step !== undefined);
@@ -53,7 +55,7 @@ export function Touchable({
       onPress={handlePress}
       style={({ pressed }) => [
         style,
-        step && targetStyle,
+        step && getTargetStyle(colors),
         (pressed || disabled) && styles.dimmed,
       ]}
       {...props}

@@ -11,7 +11,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { useWalkthroughControl } from '../../contexts/learn/WalkthroughContext';
 import { isStepText } from '../../model/learn/walkthrough';
 import { FONT_SIZES } from '../../theme/metrics';
-import { targetStyle } from '../learn/targetStyle';
+import { getTargetStyle } from '../learn/getTargetStyle';
 import { useScrollIntoView } from '../learn/useScrollIntoView';
 import { inputBoxStyle } from './FieldFrame';
 
@@ -67,7 +67,7 @@ export function TextBox({
       ref={inputRef}
       aria-label={label}
       readOnly={isInert}
-      style={[style, step && targetStyle]}
+      style={[style, step && getTargetStyle(colors)]}
       onChangeText={handleChange}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accent}

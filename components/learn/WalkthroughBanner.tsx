@@ -14,7 +14,7 @@ import { Body, Label, RowTitle } from '../text';
 const Box = styled.View`
   margin: ${SPACING.small}px ${SPACING.small}px 0px;
   padding: 0px 12px ${SPACING.small}px;
-  border: 2px solid ${({ theme }) => theme.colors.highlight};
+  border: 2px solid ${({ theme }) => theme.colors.warning};
   border-radius: 4px;
   background-color: ${({ theme }) => theme.colors.background};
 `;

@@ -42,6 +42,7 @@ export function CategoryFields({
             : undefined
         }
         options={buildOptions(CATEGORIES_BY_KIND[values.kind], CATEGORY_LABELS)}
+        columnCount={values.kind === 'income' ? 2 : 3}
         {...bindField('category')}
         onChange={category => setFields({ category, autoCategorized: false })}
       />
