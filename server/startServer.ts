@@ -5,7 +5,7 @@ import type { Configuration } from './configuration';
 import { createApp } from './createApp';
 import { createDatabase, createPool } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
-import { createHttpServer } from './http/createHttpServer';
+import { DrainingServer } from './http/DrainingServer';
 import { createRateLimiter } from './http/rateLimiter';
 import { answerPresenceQueries } from './realtime/presence';
 import { acceptConnections, createSocketServer } from './realtime/socketServer';
@@ -36,7 +36,7 @@ export async function startServer(
     backgroundTasks: createBackgroundTasks(dependencies.logger),
     getPublicUrl: () => configuration.publicUrl ?? url,
   };
-  const httpServer = createHttpServer(createApp(context));
+  const httpServer = new DrainingServer(createApp(context));
   context.sockets.attach(httpServer);
   acceptConnections(context);
   answerPresenceQueries(context.sockets);

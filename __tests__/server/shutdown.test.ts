@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { lockUser } from '../../server/sync/runTransaction';
 import { waitForBlockedQuery } from '../support/blockedQueries';
 import { buildNewEntry } from '../support/changes';
@@ -56,4 +58,18 @@ test('messages that a socket sent before shutdown are stored', async () => {
   );
 
   expect(await fetchTexts(priya)).toEqual(['First', 'Second']);
+});
+
+test('a connection that never sent a request is closed at shutdown', async () => {
+  const instance = await server.startInstance();
+  const socket = connect(Number(new URL(instance.url).port), '127.0.0.1');
+  const closing = once(socket, 'close');
+  await once(socket, 'connect');
+  // Connections are accepted in order, so this response proves that the server has the socket.
+  await fetch(`${instance.url}/health`);
+
+  await instance.stop();
+  await closing;
+
+  expect(socket.bytesRead).toBe(0);
 });
