@@ -88,5 +88,6 @@ export async function seedBandShows(context: SeedContext): Promise<void> {
     ...shows.flatMap((show, index) => buildShowIncome(show, index, today)),
   ]);
   await seedSidePlayer(context, 'bassist', 'bass', 45);
-  await seedSidePlayer(context, 'drummer', 'drums', 8);
+  // The next Blue Room show, in whose chat the drummer writes, is at most 14 days ahead.
+  await seedSidePlayer(context, 'drummer', 'drums', 15);
 }
