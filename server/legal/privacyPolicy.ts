@@ -74,8 +74,9 @@ export const PRIVACY_POLICY = html`
     In Settings you can export your data or delete your account, with or without
     a subscription. You can also
     <a href="/account/delete">delete your account here</a>. Deletion erases your
-    data from our database at once, and from backups as they are replaced.
-    Uninstall the app to erase the copy on another phone.
+    data from our database at once, and from backups as they are replaced. A
+    phone that is signed in erases its copy when Gigtill next connects. On a
+    phone that is signed out, uninstall the app.
   </p>
   <p>Other musicians keep what belongs to their own books:</p>
   <ul>

@@ -58,7 +58,10 @@ export function renderDeletionResult(): string {
     html`<p class="confirmation" role="status">
         ✓ Your account and its data are erased.
       </p>
-      <p>Uninstall Gigtill from your phones to erase their copy too.</p>
+      <p>
+        A phone that is signed in erases its copy when Gigtill next connects. On
+        a phone that is signed out, uninstall the app.
+      </p>
       <p>${STORE_CANCELLATION_NOTICE}</p>`,
   );
 }
